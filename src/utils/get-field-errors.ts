@@ -1,0 +1,8 @@
+import type { z } from 'zod';
+
+/** Returns the first message of each invalid field, in the shape that Formik's `validate` expects. */
+export function getFieldErrors(schema: z.ZodType, values: object): Record<string, string> {
+  const errors: Record<string, string> = {};
+  for (const { path, message } of schema.safeParse(values).error?.issues ?? []) errors[String(path[0])] ??= message;
+  return errors;
+}
