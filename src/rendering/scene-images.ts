@@ -1,0 +1,42 @@
+import { uniqBy } from 'es-toolkit';
+
+import { createSquare, getFitScale, roundSize, scaleSize, type Size } from './geometry';
+import type { ImageReference, Layer } from './scene';
+
+const PREVIEW_MAX_SIDE_PX = 1024;
+
+export interface ImageDraw {
+  image: ImageReference;
+  /** Size of the whole image in scene pixels. */
+  size: Size;
+  /** Scene pixels per source pixel on the more enlarged axis. */
+  scale: number;
+}
+
+export function listImageDraws(layers: Layer[], parentScale = 1): ImageDraw[] {
+  const draws: ImageDraw[] = [];
+  for (const layer of layers) {
+    if (layer.type === 'group') {
+      draws.push(...listImageDraws(layer.layers, parentScale * (layer.transform?.scale ?? 1)));
+    } else if (layer.type === 'image') {
+      const { image } = layer;
+      const size = scaleSize(layer.rect, parentScale);
+      draws.push({ image, size, scale: Math.max(size.width / image.width, size.height / image.height) });
+    }
+  }
+  return draws;
+}
+
+export function listImages(layers: Layer[]): ImageReference[] {
+  const images = listImageDraws(layers).map((draw) => draw.image);
+  return uniqBy(images, (image) => image.path);
+}
+
+/** Scales `size` down, never up, until its long side is at most `maxSide`. */
+export function limitSize(size: Size, maxSide: number): Size {
+  return roundSize(scaleSize(size, Math.min(1, getFitScale(size, createSquare(maxSide)))));
+}
+
+export function getPreviewSize(originalSize: Size): Size {
+  return limitSize(originalSize, PREVIEW_MAX_SIDE_PX);
+}
