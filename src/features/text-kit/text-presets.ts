@@ -1,0 +1,80 @@
+import { DEFAULT_TEXT_STYLE, type TextStyle } from './text-job';
+
+function createStyle(overrides: Partial<TextStyle>): TextStyle {
+  return { ...DEFAULT_TEXT_STYLE, fillEndColor: null, shadowBlur: 0, shadowDy: 0, ...overrides };
+}
+
+export const TEXT_PRESETS: Record<string, TextStyle> = {
+  Candy: DEFAULT_TEXT_STYLE,
+  Arcade: createStyle({
+    fontId: 'pressStart',
+    fontSize: 128,
+    fillColor: '#D9FF4A',
+    fillEndColor: '#21D07A',
+    strokeColor: '#10213D',
+    strokeWidth: 12,
+    shadowColor: '#FF3D8B',
+    shadowDx: 10,
+    shadowDy: 10,
+  }),
+  Neon: createStyle({
+    fontId: 'pacifico',
+    fontSize: 220,
+    fillColor: '#FFFFFF',
+    strokeColor: '#FF2FB3',
+    strokeWidth: 7,
+    shadowColor: '#FF2FB3',
+    shadowBlur: 44,
+  }),
+  Gold: createStyle({
+    fontId: 'playfair',
+    fontSize: 240,
+    fillColor: '#FFF3B0',
+    fillEndColor: '#C98A1B',
+    strokeColor: '#6B4308',
+    strokeWidth: 5,
+    shadowColor: '#2E1C02',
+    shadowBlur: 10,
+    shadowDy: 7,
+  }),
+  Sticker: createStyle({
+    fontId: 'rubik',
+    fontSize: 230,
+    fillColor: '#FF4D6D',
+    strokeColor: '#FFFFFF',
+    strokeWidth: 28,
+    shadowColor: '#5A5F73',
+    shadowBlur: 16,
+    shadowDy: 7,
+  }),
+  Comic: createStyle({
+    fontId: 'bangers',
+    fontSize: 300,
+    fillColor: '#FFE135',
+    strokeColor: '#14121A',
+    strokeWidth: 12,
+    shadowColor: '#E5322D',
+    shadowDx: 16,
+    shadowDy: 16,
+  }),
+  Ice: createStyle({
+    fontId: 'orbitron',
+    fontSize: 200,
+    fillColor: '#FFFFFF',
+    fillEndColor: '#6FD3FF',
+    strokeColor: '#123A8C',
+    strokeWidth: 10,
+    shadowColor: '#2BB8FF',
+    shadowBlur: 28,
+  }),
+  Poster: createStyle({
+    fontId: 'bebas',
+    fontSize: 340,
+    fillColor: '#FFF6E5',
+    strokeColor: '#1B1F5E',
+    strokeWidth: 6,
+    shadowColor: '#2F5BFF',
+    shadowDx: 14,
+    shadowDy: 14,
+  }),
+};
