@@ -1,0 +1,9 @@
+const { name, version } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  version,
+  slug: 'diecut-preview',
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/app/icon.png' },
+};
