@@ -1,0 +1,56 @@
+import { LONG_NAME, test } from './capture';
+
+test('Templates @main', async ({ app, capture }) => {
+  await app.open();
+  await app.press('Templates');
+  await app.press(/^iOS, built in, 18 sizes/);
+  await capture('templates-02-built-in');
+  await app.press('Clone');
+  await app.press('Add a size');
+  await app.fill('Filename', 'banner.png');
+  await app.fill('Height', '500');
+  await app.fill('Width', '0');
+  await capture('templates-03-size-sheet');
+  await app.fill('Width', '1024');
+  await app.press('Save');
+  await app.press('Back');
+  await capture('templates-01-list');
+});
+
+test('Template states', async ({ app, capture }) => {
+  await app.open();
+  await app.press('Templates');
+  await app.press('Add a template');
+  await capture('templates-04-add-sheet');
+  await app.pickFiles('package.json', 'Import a file', 'menuitem');
+  await app.fill('Search templates', 'tvOS');
+  await capture('templates-05-import-error-and-no-results');
+  await app.press('New template');
+  await app.fill('Name', LONG_NAME);
+  await capture('templates-06-new-sheet');
+  await app.press('Create');
+  await capture('templates-07-empty');
+  await app.press('Add a size');
+  await app.fill('Filename', `${LONG_NAME}.png`);
+  await app.fill('Width', '8192');
+  await app.fill('Height', '2048');
+  await app.press('Save');
+  await app.press(/^Edit Marketing/);
+  await capture('templates-08-edit-sheet');
+  await app.press('Copy');
+  await app.press('Paste 1 size');
+  await app.press('Paste 1 size');
+  await app.press(/^Edit Marketing/);
+  await app.press('Delete');
+  await capture('templates-09-undo');
+  await app.press('Template actions');
+  await capture('templates-10-menu-sheet');
+  await app.press('Delete', 'menuitem');
+  await capture('templates-11-delete-sheet');
+  await app.open();
+  await app.openKitWithSample('Icon');
+  await app.toggleTemplates([LONG_NAME]);
+  await capture('templates-12-selected');
+  await app.press('Export');
+  await capture('templates-13-export');
+});
