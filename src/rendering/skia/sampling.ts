@@ -1,7 +1,7 @@
 import { BlendMode, MipmapMode, Skia, type SkImage, type SkShader } from '@shopify/react-native-skia';
 import { isEqual } from 'es-toolkit';
 
-import { roundSize, scaleSize, type Size } from '../geometry';
+import { getLongSide, roundSize, scaleSize, type Size } from '../geometry';
 import type { Track } from './disposal-scope';
 import { type ImagePyramid, resizeLinear } from './image-pyramid';
 import { getImageSize, rasterize } from './raster';
@@ -14,27 +14,26 @@ export interface ImageShader extends Size {
 
 export type SampleImage = (pyramid: ImagePyramid, drawnSize: Size, track: Track) => ImageShader;
 
-/**
- * Catmull-Rom enlarges, and reduces by less than 2:1. A stronger reduction would alias, so the image is first brought
- * to twice `drawnSize`, from where one bilinear sample averages four pixels.
- */
-export const sampleForRaster: SampleImage = (pyramid, drawnSize, track) => {
-  const size = getImageSize(pyramid.image);
+/** Up to this drawn size, a copy of twice the size is cheap and its gain is visible. */
+const MAX_DOUBLED_SIDE_PX = 320;
+
+/** Brings the image to twice `drawnSize`, from where one bilinear sample averages four pixels. */
+function sampleDoubledCopy(pyramid: ImagePyramid, drawnSize: Size, track: Track): ImageShader {
   const doubleSize = roundSize(scaleSize(drawnSize, 2));
+  const copy = track(resizeLinear(pyramid.getLevel(doubleSize), doubleSize));
+  return { ...doubleSize, shader: track(createLinearShader(copy)) };
+}
 
-  if (doubleSize.width > size.width && doubleSize.height > size.height) {
-    // At 1:1 on whole pixels Skia skips linear filtering and copies the pixels.
-    const createShader = isEqual(drawnSize, size) ? createLinearShader : createCatmullRomShader;
-    return { ...size, shader: track(createShader(pyramid.image)) };
-  }
+/** No single filter step reduces by more than 2:1, beyond which it would alias. */
+export const sampleForRaster: SampleImage = (pyramid, drawnSize, track) => {
+  const level = pyramid.getLevel(roundSize(drawnSize));
+  const levelSize = getImageSize(level);
+  // At 1:1 on whole pixels Skia skips linear filtering and copies the pixels.
+  if (isEqual(levelSize, drawnSize)) return { ...levelSize, shader: track(createLinearShader(level)) };
 
-  const reducedSize = {
-    width: Math.min(size.width, doubleSize.width),
-    height: Math.min(size.height, doubleSize.height),
-  };
-  const level = pyramid.getLevel(reducedSize);
-  const reduced = isEqual(getImageSize(level), reducedSize) ? level : track(resizeLinear(level, reducedSize));
-  return { ...reducedSize, shader: track(createLinearShader(reduced)) };
+  const isSmallReduction = level !== pyramid.image && getLongSide(drawnSize) <= MAX_DOUBLED_SIDE_PX;
+  if (isSmallReduction) return sampleDoubledCopy(pyramid, drawnSize, track);
+  return { ...levelSize, shader: track(createCatmullRomShader(level)) };
 };
 
 /** Leaves the reduction to the GPU's mipmaps, so that a frame of the live canvas does no resampling on the CPU. */
