@@ -17,10 +17,11 @@ module.exports = {
     },
     borderRadius: mapValues(RADII, formatPixels),
     fontFamily: FONT_FAMILIES,
-    fontSize: mapValues(TYPE_SCALE, ({ fontSize, ...metrics }) => [
+    fontSize: mapValues(TYPE_SCALE, ({ fontSize, letterSpacing }) => [
       formatPixels(fontSize),
-      mapValues(metrics, formatPixels),
+      { letterSpacing: formatPixels(letterSpacing) },
     ]),
+    lineHeight: mapValues(TYPE_SCALE, ({ lineHeight }) => formatPixels(lineHeight)),
     extend: { spacing: mapValues(HEIGHTS, formatPixels) },
   },
   // Each weight is its own font family, and a font-weight would make Android synthesize a second bold.

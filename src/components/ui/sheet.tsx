@@ -73,10 +73,13 @@ export function Sheet({
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     const unregisterSheet = registerOpenSheet();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
+      // Unmounting alone starts an exit animation that the closing keyboard cancels, which leaves the sheet mounted.
+      modal?.dismiss();
       subscription.remove();
       unregisterSheet();
       Keyboard.dismiss();

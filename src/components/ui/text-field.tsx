@@ -45,10 +45,19 @@ export function TextField({
   isInvalid,
   className = '',
   onBlur,
+  value,
+  onChangeText,
   ...props
 }: TextFieldProps): ReactElement {
   const inputProps = useInputProps(isMonospaced);
   const [isFocused, setIsFocused] = useState(false);
+  // A sheet's portal delivers `value` one commit late. Without a local copy, the native input would revert each key.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
   const validBorderClassName = isFocused ? 'border-accent' : 'border-transparent';
 
   return (
@@ -63,6 +72,11 @@ export function TextField({
           aria-label={label}
           autoCapitalize="none"
           autoCorrect={false}
+          value={text}
+          onChangeText={(nextText) => {
+            setText(nextText);
+            onChangeText?.(nextText);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

@@ -36,7 +36,7 @@ export function KitTile({ kitType, width, artworkHeight, isFeatured }: KitTilePr
         <TileArtwork size={artworkSize} />
       </View>
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+        <View className="flex-1 gap-0.5">
           <Text variant={isFeatured ? 'title' : 'heading'} numberOfLines={1} adjustsFontSizeToFit>
             {KIT_TITLES[kitType]}
           </Text>

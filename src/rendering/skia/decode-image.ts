@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import type { Size } from '../geometry';
 import { runInDisposalScope } from './disposal-scope';
 import { encodePng } from './encode-png';
-import { convertImage, createData, createRgbaInfo, getImageSize, rasterize } from './raster';
+import { createData, createRasterImage, createRgbaInfo, getImageSize, rasterize } from './raster';
 
 function openEncodedImage(bytes: Uint8Array): SkImage | null {
   return runInDisposalScope((track) => Skia.Image.MakeImageFromEncoded(track(createData(bytes))));
@@ -29,12 +29,16 @@ function createSrgbInfo(size: Size): ImageInfo {
  * without a color profile, because native Skia decodes lazily and would decode a large image again for each draw.
  */
 export function decodeImage(bytes: Uint8Array, hasColorProfile: boolean): SkImage | null {
-  return runInDisposalScope((track) => {
-    const image = openEncodedImage(bytes);
-    if (!image) return null;
+  const image = openEncodedImage(bytes);
+  if (!image) return null;
+
+  // The decoder's own copy of the pixels is released before the raster copy is made.
+  const { pixels, info } = runInDisposalScope((track) => {
     const size = getImageSize(track(image));
-    return convertImage(image, hasColorProfile ? createSrgbInfo(size) : createRgbaInfo(size, AlphaType.Premul));
+    const targetInfo = hasColorProfile ? createSrgbInfo(size) : createRgbaInfo(size, AlphaType.Premul);
+    return { pixels: readPixels(image, targetInfo), info: targetInfo };
   });
+  return createRasterImage(pixels, info);
 }
 
 export function decodeImageOrThrow(bytes: Uint8Array, hasColorProfile: boolean): SkImage {

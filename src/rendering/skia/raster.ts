@@ -30,14 +30,19 @@ export function readPixels(image: SkImage, info: ImageInfo, origin: Point = { x:
   return new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
 }
 
-/** Copies the pixels of `image` from `origin` into a raster image of the 32-bit format `info`. */
-export function convertImage(image: SkImage, info: ImageInfo, origin?: Point): SkImage {
+/** `info` is a 32-bit format. */
+export function createRasterImage(pixels: Uint8Array, info: ImageInfo): SkImage {
   return runInDisposalScope((track) => {
-    const data = track(createData(readPixels(image, info, origin)));
+    const data = track(createData(pixels));
     const result = Skia.Image.MakeImage(info, data, info.width * 4);
     if (!result) throw new Error(`MakeImage failed: width=${info.width}, height=${info.height}`);
     return result;
   });
+}
+
+/** Copies the pixels of `image` from `origin` into a raster image of the format `info`. */
+export function convertImage(image: SkImage, info: ImageInfo, origin?: Point): SkImage {
+  return createRasterImage(readPixels(image, info, origin), info);
 }
 
 /** Draws on a CPU surface, which has no texture size limit, and returns its snapshot. */

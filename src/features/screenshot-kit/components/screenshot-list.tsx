@@ -8,6 +8,9 @@ import type { Screenshot } from '../screenshot-job';
 import { updateScreenshotJob, useScreenshotJob } from '../screenshot-store';
 import { ScreenshotRow } from './screenshot-row';
 
+/** The list's pan gesture is always enabled. Below the system's scroll threshold (8 to 10 pt) it would block scrolling. */
+const DRAG_ACTIVATION_PT = 20;
+
 interface ScreenshotListProps {
   /** The editor's other cards. The list is the editor's scroll view, so that it stays virtualized. */
   footer: ReactElement;
@@ -35,7 +38,7 @@ export function ScreenshotList({ footer, onEdit }: ScreenshotListProps): ReactEl
       keyExtractor={(screenshot) => screenshot.id}
       renderItem={renderRow}
       onDragEnd={({ data }) => updateScreenshotJob({ screenshots: data })}
-      activationDistance={5}
+      activationDistance={DRAG_ACTIVATION_PT}
       windowSize={5}
       showsVerticalScrollIndicator={false}
       containerStyle={{ flex: 1 }}

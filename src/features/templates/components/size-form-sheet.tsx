@@ -75,6 +75,10 @@ export function SizeFormSheet({ template, size, onClose }: SizeFormSheetProps): 
         <FieldError message={getError('widthPx')} />
         <FieldError message={getError('heightPx')} />
       </View>
+      <View className="gap-2">
+        <TextField label="Role" placeholder="Optional" {...bindField('role')} />
+        <FieldError message={getError('role')} />
+      </View>
       <View className="gap-1.5">
         <FieldLabel label="Scale" />
         <SegmentedControl
@@ -95,10 +99,7 @@ export function SizeFormSheet({ template, size, onClose }: SizeFormSheetProps): 
           />
         </View>
       </View>
-      <View className="gap-2">
-        <TextField label="Role" placeholder="Optional" {...bindField('role')} />
-        <FieldError message={getError('role')} />
-      </View>
+
       <View className="flex-row gap-2">
         {size && (
           <Button
