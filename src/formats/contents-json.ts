@@ -22,7 +22,12 @@ export interface CatalogImage {
 }
 
 function sortKeys(_key: string, value: unknown): unknown {
-  return isPlainObject(value) ? Object.fromEntries(sortBy(Object.entries(value), [([key]) => key])) : value;
+  if (!isPlainObject(value)) return value;
+  const sortedValue: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort()) {
+    if (value[key] !== undefined) sortedValue[key] = value[key];
+  }
+  return sortedValue;
 }
 
 /** Formats JSON as Xcode does, so that opening the project leaves the file unchanged. */

@@ -3,7 +3,7 @@ import { colord } from 'colord';
 import { formatXcodeJson } from './contents-json';
 import { removeExtension } from './file-names';
 
-export interface IconComposerDocument {
+interface IconComposerDocument {
   /** The layer's file in `Assets/`. */
   imageFilename: string;
   /** One color for a solid fill, or two for a gradient. */

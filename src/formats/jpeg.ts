@@ -6,7 +6,7 @@ const END_OF_IMAGE = 0xd9;
 const APP2 = 0xe2;
 const START_OF_FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf];
 
-export interface JpegStructure {
+interface JpegStructure {
   /** 1 is grayscale, 3 is color, and 4 is CMYK or YCCK. */
   componentCount: number;
   hasColorProfile: boolean;

@@ -1,4 +1,4 @@
-export interface InlineSpan {
+interface InlineSpan {
   style: 'plain' | 'strong' | 'code';
   text: string;
 }
@@ -11,7 +11,7 @@ export interface MarkdownBlock {
   stepNumber?: number;
 }
 
-export interface MarkdownSection {
+interface MarkdownSection {
   /** Null for the blocks before the first heading. */
   heading: string | null;
   blocks: MarkdownBlock[];

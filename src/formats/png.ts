@@ -18,7 +18,7 @@ const SRGB_VALUES: Record<string, number[]> = {
 };
 const SRGB_VALUE_TOLERANCE = 100;
 
-export interface PngChunk {
+interface PngChunk {
   type: string;
   data: DataView;
   /** The whole chunk, as stored. */

@@ -1,4 +1,4 @@
-export interface ManifestIcon {
+interface ManifestIcon {
   filename: string;
   sidePx: number;
   isMaskable: boolean;

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export interface ExclusiveAction {
+interface ExclusiveAction {
   isPending: boolean;
   /** Runs `action` unless an earlier one is pending. The system pickers and share sheet throw on a second call. */
   runAction: (action: () => Promise<void>) => Promise<void>;

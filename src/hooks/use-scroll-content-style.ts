@@ -4,7 +4,7 @@ import { LAYOUT } from '@/theme/tokens';
 
 import { useWindowLayout } from './use-window-layout';
 
-/** Returns the content style of a screen's scroll view: page margins, a readable width and room for the action bar. */
+/** Returns the content style of a screen's scroll view: page margins, a readable width and padding for the action bar. */
 export function useScrollContentStyle(maxWidth = LAYOUT.pageWidth): ViewStyle {
   const { scrollPaddingBottom } = useWindowLayout();
   return {

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEIGHTS, LAYOUT } from '@/theme/tokens';
 
-export interface WindowLayout {
+interface WindowLayout {
   isWide: boolean;
   /** Width between the page margins. */
   contentWidth: number;

@@ -1,10 +1,10 @@
 import { colord } from 'colord';
 
-/** Rec. 601 weights, as the artwork measurements use. */
-const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
+/** Rec. 601. */
+export const LUMA_WEIGHTS = [0.299, 0.587, 0.114] as const;
 const UNCHANGED_ALPHA_ROW = [0, 0, 0, 1, 0];
 
-export interface ToneMapping {
+interface ToneMapping {
   /** Scales each channel's difference from the luma: 0 gives grayscale. */
   saturation: number;
   lumaGain: number;

@@ -84,3 +84,8 @@ export function getFitRect(content: Size, frame: Rect): Rect {
 export function getFillRect(content: Size, frame: Rect): Rect {
   return centerRect(scaleSize(content, getFillScale(content, frame)), frame);
 }
+
+/** Scales `size` down, never up, until its long side is at most `maxSide`. */
+export function limitSize(size: Size, maxSide: number): Size {
+  return roundSize(scaleSize(size, Math.min(1, getFitScale(size, createSquare(maxSide)))));
+}

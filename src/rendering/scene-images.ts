@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
-import { createSquare, getFitScale, roundSize, scaleSize, type Size } from './geometry';
+import { limitSize, scaleSize, type Size } from './geometry';
 import type { ImageReference, Layer } from './scene';
 
 const PREVIEW_MAX_SIDE_PX = 1024;
@@ -30,11 +30,6 @@ export function listImageDraws(layers: Layer[], parentScale = 1): ImageDraw[] {
 export function listImages(layers: Layer[]): ImageReference[] {
   const images = listImageDraws(layers).map((draw) => draw.image);
   return uniqBy(images, (image) => image.path);
-}
-
-/** Scales `size` down, never up, until its long side is at most `maxSide`. */
-export function limitSize(size: Size, maxSide: number): Size {
-  return roundSize(scaleSize(size, Math.min(1, getFitScale(size, createSquare(maxSide)))));
 }
 
 export function getPreviewSize(originalSize: Size): Size {

@@ -38,6 +38,7 @@ export interface ShapeLayer {
 /** A stored source image. The size is that of the upright original. */
 export interface ImageReference extends Size {
   displayName: string;
+  isSample?: boolean;
   path: StorePath;
   hasColorProfile: boolean;
   /** A reduced sRGB copy, for everything that is drawn on screen. */

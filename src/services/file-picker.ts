@@ -4,7 +4,7 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
-export interface PickOptions {
+interface PickOptions {
   allowsMultiple: boolean;
 }
 

@@ -88,7 +88,7 @@ export class ZipArchive {
   }
 }
 
-/** Returns the largest difference between the channels of `expected` and those of `actual`. */
-export function getChannelError(actual, expected) {
+/** Returns the largest difference between a value of `expected` and the one at the same index of `actual`. */
+export function getMaxDifference(actual, expected) {
   return Math.max(...expected.map((value, index) => Math.abs(value - actual[index])));
 }

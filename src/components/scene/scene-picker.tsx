@@ -15,7 +15,7 @@ import { SceneThumbnail } from './scene-thumbnail';
 /** Width of the selection ring and the gap inside it. */
 const RING_INSET_PT = 4;
 
-export interface SceneChoice<Value> extends Choice<Value> {
+interface SceneChoice<Value> extends Choice<Value> {
   scene: Scene;
 }
 

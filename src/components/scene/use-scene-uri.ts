@@ -8,7 +8,7 @@ import { useServices } from '@/services/services-context';
 
 const DEBOUNCE_MS = 120;
 
-export interface SceneUri {
+interface SceneUri {
   /** The latest rendering; null before the first one and after a failure. */
   uri: string | null;
   hasFailed: boolean;

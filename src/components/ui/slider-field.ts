@@ -1,14 +1,14 @@
 import { clamp, round } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { Range } from '@/utils/range';
+
 /** A dragged value within this share of the range from the default snaps to it. */
 const SNAP_RANGE_SHARE = 0.015;
 
-export interface SliderField<Key extends string = string> {
+export interface SliderField<Key extends string = string> extends Range {
   key: Key;
   label: string;
-  min: number;
-  max: number;
   defaultValue: number;
   /** Also sets the step: 2 digits step by 0.01. */
   fractionDigits: number;

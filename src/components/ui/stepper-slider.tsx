@@ -29,7 +29,8 @@ export function StepperSlider({ field, value, onDraft, onCommit }: StepperSlider
     const nextValue = isDragging ? snapValue(field, sliderValue) : normalizeValue(field, sliderValue);
     if (nextValue === value) return;
     if (nextValue === field.defaultValue) playHaptic('selection');
-    (isDragging ? onDraft : onCommit)(nextValue);
+    if (isDragging) onDraft(nextValue);
+    else onCommit(nextValue);
   }
 
   function handleSlidingComplete(sliderValue: number): void {

@@ -38,7 +38,7 @@ const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 export type TextTone = keyof typeof TONE_CLASSES;
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
-export interface TextProps extends Omit<NativeTextProps, 'style'> {
+interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: TextVariant;
   tone?: TextTone;
   /** Uses digits of equal width, for numbers that change. */

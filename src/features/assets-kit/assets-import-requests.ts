@@ -7,7 +7,8 @@ import sampleLogo from '@assets/samples/logo.png';
 
 import { type AssetSet, MAX_SET_COUNT, type SourceField, TOO_MANY_SETS_MESSAGE } from './assets-job';
 import { getSets, updateAssetsJob, updateSet } from './assets-store';
-import { addSetsFromSources, pairFiles, replaceLightSource } from './services/asset-sets';
+import { pairFiles } from './services/asset-filenames';
+import { addSetsFromSources, replaceLightSource } from './services/asset-sets';
 
 export const NEW_SETS_REQUEST: ImportRequest = {
   title: 'Add sets from images',

@@ -8,7 +8,7 @@ export const TOO_MANY_SETS_MESSAGE = `You can have up to ${MAX_SET_COUNT} sets.`
 
 const assetSetSchema = z.object({
   id: z.string(),
-  /** Stored as typed. `listSetProblems` reports a name that cannot be exported. */
+  /** Can be invalid; `listSetProblems` reports a name that cannot be exported. */
   name: z.string(),
   lightSource: sourceImageSchema.nullable(),
   darkSource: sourceImageSchema.nullable(),

@@ -1,9 +1,10 @@
-import { KIT_TITLES, type KitType } from '@/features/templates/kit-type';
+import type { KitType } from '@/features/templates/kit-type';
 import type { Platform } from '@/features/templates/template';
 import { CONTENTS_FILENAME } from '@/formats/contents-json';
 import { getFilename, joinPath } from '@/formats/file-names';
 import type { PngRequest } from '@/rendering/image-renderer';
-import type { Scene } from '@/rendering/scene';
+import type { ImageReference, Scene } from '@/rendering/scene';
+import { listImages } from '@/rendering/scene-images';
 
 export interface PngOutput extends PngRequest {
   type: 'png';
@@ -60,6 +61,8 @@ export interface ExportPlan {
   cover: Scene;
   /** True for "Export all", in which each kit can be switched off. */
   isMerged?: boolean;
+  /** The kits of a merged plan that start switched off. */
+  excludedKitTypes?: KitType[];
   groups: OutputGroup[];
   checks: PlanCheck[];
 }
@@ -76,6 +79,10 @@ export function listPngOutputs(groups: OutputGroup[]): PngOutput[] {
   return listOutputs(groups).filter((output) => output.type === 'png');
 }
 
+export function listSourceImages(groups: OutputGroup[]): ImageReference[] {
+  return listImages(listPngOutputs(groups).flatMap((output) => output.scene.layers));
+}
+
 export function listPngRequests(output: Output): PngRequest[] {
   if (output.type === 'text') return [];
   return output.type === 'png' ? [output] : output.images;
@@ -86,31 +93,4 @@ export function getContentsJsonStatus({ groups }: ExportPlan): 'included' | 'omi
   return listOutputs(groups).some((output) => getFilename(output.path) === CONTENTS_FILENAME)
     ? 'included'
     : 'notApplicable';
-}
-
-function moveToKitDirectory(group: OutputGroup): OutputGroup {
-  const kitDirectory = KIT_TITLES[group.kitType];
-  return {
-    ...group,
-    id: `${group.kitType}/${group.id}`,
-    location: joinPath(kitDirectory, group.location),
-    outputs: group.outputs.map((output) => ({ ...output, path: joinPath(kitDirectory, output.path) })),
-  };
-}
-
-/** Merges the plans of different kits into one with a directory per kit. */
-export function mergePlans(plans: ExportPlan[], cover: Scene): ExportPlan {
-  return {
-    title: 'All kits',
-    zipName: 'app-assets',
-    isMerged: true,
-    cover,
-    groups: plans.flatMap((plan) => plan.groups.map(moveToKitDirectory)),
-    checks: plans.flatMap((plan) => plan.checks),
-  };
-}
-
-export function excludeKits(plan: ExportPlan, kitTypes: KitType[]): ExportPlan {
-  const isIncluded = ({ kitType }: { kitType: KitType }): boolean => !kitTypes.includes(kitType);
-  return { ...plan, groups: plan.groups.filter(isIncluded), checks: plan.checks.filter(isIncluded) };
 }

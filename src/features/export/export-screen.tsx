@@ -8,7 +8,6 @@ import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { Banner } from '@/components/ui/banner';
 import { HelpButton } from '@/features/help/help-button';
-import type { KitType } from '@/features/templates/kit-type';
 import { getFilename } from '@/formats/file-names';
 import { formatCount } from '@/utils/format-text';
 
@@ -20,8 +19,8 @@ import { ExportSummary } from './components/export-summary';
 import { InstructionCards } from './components/instruction-cards';
 import { LeaveConfirmation } from './components/leave-confirmation';
 import { ProgressCard } from './components/progress-card';
-import { excludeKits } from './export-plan';
 import { type ExportController, useExportRun } from './hooks/use-export-run';
+import { excludeKits } from './merged-plan';
 import { useActivePlan } from './stores/plan-store';
 
 function getOutcome({ run, block, fileCount }: ExportController): ExportOutcome | null {
@@ -44,7 +43,7 @@ function getOutcome({ run, block, fileCount }: ExportController): ExportOutcome 
 
 export function ExportScreen(): ReactElement {
   const fullPlan = useActivePlan();
-  const [excludedKitTypes, setExcludedKitTypes] = useState<KitType[]>([]);
+  const [excludedKitTypes, setExcludedKitTypes] = useState(fullPlan.excludedKitTypes ?? []);
   const [shareFailure, setShareFailure] = useState<string | null>(null);
   const plan = useMemo(() => excludeKits(fullPlan, excludedKitTypes), [fullPlan, excludedKitTypes]);
   const controller = useExportRun(plan);

@@ -1,5 +1,5 @@
 import { KIT_TITLES, type KitType } from '@/features/templates/kit-type';
-import type { PlacedTemplate } from '@/features/templates/services/template-selection';
+import type { TemplateDestination } from '@/features/templates/services/template-directories';
 
 import type { ExportPlan, OutputGroup } from './export-plan';
 import { type CheckResult, collectChecks } from './plan-checks';
@@ -14,7 +14,7 @@ export function createKitPlan(kitType: KitType, content: PlanContent): ExportPla
 export function describeTemplateGroup({
   template,
   directory,
-}: PlacedTemplate): Omit<OutputGroup, 'instructions' | 'outputs'> {
+}: TemplateDestination): Omit<OutputGroup, 'instructions' | 'outputs'> {
   const { id, name, kitType, platform } = template;
   return { id, title: name, kitType, platform, location: `${directory}/` };
 }

@@ -2,6 +2,7 @@ import { compact, maxBy, uniq } from 'es-toolkit';
 
 import type { SourceImage } from '@/features/source-image/source-image';
 import type { KitType } from '@/features/templates/kit-type';
+import { getFilename } from '@/formats/file-names';
 import type { MeasureText } from '@/rendering/image-renderer';
 import type { TextBlock } from '@/rendering/scene';
 import { listImageDraws } from '@/rendering/scene-images';
@@ -39,6 +40,14 @@ export function checkEnlargement(outputs: PngOutput[], maxScale = DEFAULT_MAX_SC
     status: 'notice',
     message: `${subject} enlarged for ${formatCount(enlargedDraws.length, 'image')} and may look soft.${advice}`,
   };
+}
+
+export function checkOpaque(outputs: PngOutput[], pluralNoun: string): CheckResult {
+  if (outputs.length === 0) return null;
+  const code = 'alpha';
+  const names = outputs.filter((output) => output.hasAlpha).map((output) => getFilename(output.path));
+  if (names.length === 0) return { code, status: 'pass', message: `No alpha channel in the ${pluralNoun}` };
+  return { code, status: 'warning', message: `The store will reject the alpha channel in ${formatList(names)}.` };
 }
 
 function describeColorMode({ colorMode, isWideGamut }: SourceImage): string | null {

@@ -1,4 +1,5 @@
-import { type ExportPlan, mergePlans, type PlanCheck } from '@/features/export/export-plan';
+import type { ExportPlan, PlanCheck } from '@/features/export/export-plan';
+import { mergePlans } from '@/features/export/merged-plan';
 import { KIT_TYPES } from '@/features/templates/kit-type';
 import type { Template } from '@/features/templates/template';
 import type { MeasureText } from '@/rendering/image-renderer';

@@ -6,7 +6,6 @@ import { ActionBar } from '@/components/layout/action-bar';
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
 import { setActivePlan } from '@/features/export/stores/plan-store';
-import { KIT_TYPES } from '@/features/templates/kit-type';
 import { useTemplates } from '@/features/templates/stores/template-store';
 import { useServices } from '@/services/services-context';
 
@@ -18,8 +17,13 @@ export function ExportAllBar(): ReactElement | null {
   const navigation = useNavigation();
   const templates = useTemplates();
   const { measureText } = useServices().imageRenderer;
-  // KIT_TYPES is constant, so these hooks run in the same order on every render.
-  const summaries = KIT_TYPES.map((kitType) => KITS[kitType].useInputSummary());
+  const summaries = [
+    KITS.icon.useInputSummary(),
+    KITS.splash.useInputSummary(),
+    KITS.assets.useInputSummary(),
+    KITS.screenshot.useInputSummary(),
+    KITS.text.useInputSummary(),
+  ];
   if (compact(summaries).length < 2) return null;
 
   function openExport(): void {

@@ -2,8 +2,15 @@ import { z } from 'zod';
 
 import { type SourceImage, sourceImageSchema } from '@/features/source-image/source-image';
 import { hexColorSchema } from '@/utils/color';
+import { createRangeSchema } from '@/utils/range';
 
 export const MASK_IDS = ['gloss', 'vignette', 'border', 'beta', 'dev', 'shine', 'spotlight'] as const;
+
+export const POSITION_RANGES = {
+  scale: { min: 0.1, max: 3 },
+  offset: { min: -1, max: 1 },
+  rotationDeg: { min: -180, max: 180 },
+};
 
 export const iconJobSchema = z.object({
   source: sourceImageSchema.nullable(),
@@ -18,10 +25,10 @@ export const iconJobSchema = z.object({
   /** Places a logo by its visible pixels instead of by `resizeMode`. */
   fitsArtwork: z.boolean(),
   maskId: z.enum(MASK_IDS).nullable(),
-  scale: z.number().min(0.1).max(3),
-  offsetX: z.number().min(-1).max(1),
-  offsetY: z.number().min(-1).max(1),
-  rotationDeg: z.number().min(-180).max(180),
+  scale: createRangeSchema(POSITION_RANGES.scale),
+  offsetX: createRangeSchema(POSITION_RANGES.offset),
+  offsetY: createRangeSchema(POSITION_RANGES.offset),
+  rotationDeg: createRangeSchema(POSITION_RANGES.rotationDeg),
 });
 
 export type IconJob = z.infer<typeof iconJobSchema>;
@@ -47,13 +54,23 @@ export const DEFAULT_ICON_JOB: IconJob = {
   ...DEFAULT_POSITION,
 };
 
-/** An illustration fills a non-square icon. A logo is fitted, unless its own background is there to be cropped. */
-function getNaturalResizeMode({ artwork, width, height }: SourceImage): IconJob['resizeMode'] {
-  return artwork.kind === 'fullBleed' || (artwork.kind === 'logoOnColor' && width === height) ? 'fill' : 'fit';
+/** In a non-square icon, an illustration is cropped, and a logo is fitted with its own background color beside it. */
+function getAutomaticSettings(source: SourceImage | null): Pick<IconJob, 'resizeMode' | 'backgroundColor'> {
+  return {
+    resizeMode: source?.artwork.kind === 'fullBleed' ? 'fill' : 'fit',
+    backgroundColor: source?.artwork.kind === 'logoOnColor' ? source.edgeColor : null,
+  };
 }
 
-/** Returns the changes for a newly picked source. The resize mode follows the artwork unless the user has set it. */
-export function replaceIconSource(job: IconJob, source: SourceImage): Partial<IconJob> {
-  const automaticMode = job.source ? getNaturalResizeMode(job.source) : DEFAULT_ICON_JOB.resizeMode;
-  return job.resizeMode === automaticMode ? { source, resizeMode: getNaturalResizeMode(source) } : { source };
+/** Returns the changes for a new source. The old artwork's overrides are cleared, and the user's settings are kept. */
+export function replaceIconSource(job: IconJob, source: SourceImage | null): Partial<IconJob> {
+  const previous = getAutomaticSettings(job.source);
+  const next = getAutomaticSettings(source);
+  return {
+    source,
+    darkSource: null,
+    monochromeSource: null,
+    resizeMode: job.resizeMode === previous.resizeMode ? next.resizeMode : job.resizeMode,
+    backgroundColor: job.backgroundColor === previous.backgroundColor ? next.backgroundColor : job.backgroundColor,
+  };
 }

@@ -1,18 +1,17 @@
-import { normalizeValue, type SliderField, snapValue } from '@/components/ui/slider-field';
+import { type SliderField, snapValue } from '@/components/ui/slider-field';
 
-import type { IconPosition } from './icon-job';
+import { type IconPosition, POSITION_RANGES } from './icon-job';
 
-const OFFSET_RANGE = { min: -1, max: 1, defaultValue: 0, fractionDigits: 2 };
+const OFFSET_RANGE = { ...POSITION_RANGES.offset, defaultValue: 0, fractionDigits: 2 };
 
 export const POSITION_FIELDS = {
-  scale: { key: 'scale', label: 'Scale', min: 0.1, max: 3, defaultValue: 1, fractionDigits: 2 },
+  scale: { key: 'scale', label: 'Scale', ...POSITION_RANGES.scale, defaultValue: 1, fractionDigits: 2 },
   offsetX: { key: 'offsetX', label: 'Offset X', ...OFFSET_RANGE },
   offsetY: { key: 'offsetY', label: 'Offset Y', ...OFFSET_RANGE },
   rotationDeg: {
     key: 'rotationDeg',
     label: 'Rotation',
-    min: -180,
-    max: 180,
+    ...POSITION_RANGES.rotationDeg,
     defaultValue: 0,
     fractionDigits: 0,
     unit: '°',
@@ -24,7 +23,7 @@ export function applyGesture(start: IconPosition, change: IconPosition): IconPos
   const rotationDeg = start.rotationDeg + change.rotationDeg;
   // A value that the gesture has not changed must not snap.
   const adjustValue = (key: keyof IconPosition, value: number): number =>
-    (value === start[key] ? normalizeValue : snapValue)(POSITION_FIELDS[key], value);
+    value === start[key] ? value : snapValue(POSITION_FIELDS[key], value);
   return {
     scale: adjustValue('scale', start.scale * change.scale),
     offsetX: adjustValue('offsetX', start.offsetX + change.offsetX),

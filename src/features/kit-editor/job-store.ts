@@ -11,7 +11,7 @@ import {
   type PersistedStoreOptions,
 } from '@/services/storage/persisted-store';
 
-export interface JobStore<Job> extends LoadableStore {
+interface JobStore<Job> extends LoadableStore {
   /** The saved job. Plans and thumbnails read it, so they do not update during a drag. */
   useJob: PersistedStore<Job>['useValue'];
   /** The saved job with the values of a drag in progress, for the live canvas and the dragged control. */

@@ -5,6 +5,7 @@ import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import type { BannerContent } from '@/components/ui/banner';
 import { BannerPager } from '@/components/ui/banner-pager';
+import { useStorageBanners } from '@/components/ui/use-storage-banners';
 import { HelpButton } from '@/features/help/help-button';
 import { ImportProgress } from '@/features/source-image/components/import-progress';
 import { SourceOriginSheet } from '@/features/source-image/components/source-origin-sheet';
@@ -12,7 +13,6 @@ import type { SourceImporter } from '@/features/source-image/hooks/use-source-im
 import type { SourceImage } from '@/features/source-image/source-image';
 import { createSourceScene } from '@/features/source-image/source-scene';
 import { KIT_TAGLINES, KIT_TITLES, type KitType } from '@/features/templates/kit-type';
-import { useStorageBanners } from '@/hooks/use-storage-banners';
 
 import type { PlanResult } from './kit';
 import { PlanActions } from './plan-actions';

@@ -2,24 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 
-import { type ExportPlan, listPngOutputs } from '@/features/export/export-plan';
+import { type ExportPlan, listSourceImages } from '@/features/export/export-plan';
 import { SOURCES_DIRECTORY } from '@/features/source-image/source-image';
 import { getFilename } from '@/formats/file-names';
 import { useStableValue } from '@/hooks/use-stable-value';
-import type { ImageReference } from '@/rendering/scene';
-import { listImages } from '@/rendering/scene-images';
 import { useServices } from '@/services/services-context';
 import { formatList, quoteText } from '@/utils/format-text';
-
-function listPlanImages(plan: ExportPlan | null): ImageReference[] {
-  return listImages(listPngOutputs(plan?.groups ?? []).flatMap((output) => output.scene.layers));
-}
 
 /** Returns a message that names the sources of `plan` whose stored files are gone, or null if there are none. */
 export function useMissingSourceMessage(plan: ExportPlan | null): string | null {
   const { fileStore } = useServices();
   const isFocused = useIsFocused();
-  const images = useStableValue(useMemo(() => listPlanImages(plan), [plan]));
+  const images = useStableValue(useMemo(() => listSourceImages(plan?.groups ?? []), [plan]));
   const [missingPaths, setMissingPaths] = useState<string[]>([]);
 
   useEffect(() => {

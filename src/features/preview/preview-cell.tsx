@@ -7,8 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { PngOutput } from '@/features/export/export-plan';
 import { getFilename } from '@/formats/file-names';
-import { createSquare, getLongSide } from '@/rendering/geometry';
-import { limitSize } from '@/rendering/scene-images';
+import { createSquare, getLongSide, limitSize } from '@/rendering/geometry';
 import { formatSize } from '@/utils/format-text';
 
 const CELL_PADDING_PT = 10;

@@ -26,7 +26,7 @@ import { SCREENSHOTS_REQUEST } from './screenshot-import-requests';
 import { type Screenshot, showsCaptions } from './screenshot-job';
 import { screenshotStore, updateScreenshotJob, useScreenshotJob } from './screenshot-store';
 import { createScreenshotPlan } from './services/create-screenshot-plan';
-import { listMissingClasses } from './services/store-checks';
+import { listMissingClasses } from './services/listing-checks';
 
 export function ScreenshotEditor(): ReactElement {
   const job = useScreenshotJob();

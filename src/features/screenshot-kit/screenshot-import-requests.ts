@@ -21,8 +21,8 @@ export const SCREENSHOTS_REQUEST: ImportRequest = {
     const count = getScreenshots().length + filenames.length;
     return count > MAX_SCREENSHOT_COUNT ? `${TOO_MANY_SCREENSHOTS_MESSAGE} These would make ${count}.` : null;
   },
-  onImport(sources, origin) {
-    const captions = origin === 'sample' ? SAMPLES.map((sample) => sample.caption) : [];
+  onImport(sources) {
+    const captions = sources[0].isSample ? SAMPLES.map((sample) => sample.caption) : [];
     const screenshots = sources.map((source, index) => ({ id: createId(), source, caption: captions[index] ?? '' }));
     updateScreenshotJob({ screenshots: [...getScreenshots(), ...screenshots] });
   },

@@ -4,7 +4,7 @@ import { sourceImageSchema } from '@/features/source-image/source-image';
 import { FONT_IDS } from '@/rendering/fonts';
 import { hexColorSchema, WHITE } from '@/utils/color';
 
-import { STORE_LOCALES } from './store-locales';
+import { LISTING_LOCALES } from './listing-locales';
 
 export const MAX_SCREENSHOT_COUNT = 100;
 export const TOO_MANY_SCREENSHOTS_MESSAGE = `You can have up to ${MAX_SCREENSHOT_COUNT} screenshots.`;
@@ -23,7 +23,7 @@ export const screenshotJobSchema = z.object({
   backgroundColor: hexColorSchema,
   backgroundEndColor: hexColorSchema.nullable(),
   usesFastlaneLayout: z.boolean(),
-  locale: z.enum(Object.keys(STORE_LOCALES)),
+  locale: z.enum(Object.keys(LISTING_LOCALES)),
 });
 
 export type Screenshot = z.infer<typeof screenshotSchema>;

@@ -30,17 +30,22 @@ export function getScreenshots(): Screenshot[] {
   return useScreenshotJob.getState().screenshots;
 }
 
-/** Puts `screenshot` at `index`, whether or not it is in the list. */
+function insertScreenshot(screenshot: Screenshot, index: number): void {
+  if (getScreenshots().length >= MAX_SCREENSHOT_COUNT) return showToast(TOO_MANY_SCREENSHOTS_MESSAGE);
+  updateScreenshotJob({ screenshots: insertItems(getScreenshots(), index, [screenshot]) });
+}
+
+/** `index` is clamped to the list. */
 export function moveScreenshot(screenshot: Screenshot, index: number): void {
   const otherScreenshots = removeItem(getScreenshots(), screenshot.id);
-  if (otherScreenshots.length >= MAX_SCREENSHOT_COUNT) return showToast(TOO_MANY_SCREENSHOTS_MESSAGE);
+
   updateScreenshotJob({ screenshots: insertItems(otherScreenshots, Math.max(0, index), [screenshot]) });
 }
 
 export function removeScreenshot(screenshot: Screenshot): void {
   const index = getScreenshots().indexOf(screenshot);
   updateScreenshotJob({ screenshots: removeItem(getScreenshots(), screenshot.id) });
-  showToast(`Removed ${quoteText(screenshot.source.displayName)}`, () => moveScreenshot(screenshot, index));
+  showToast(`Removed ${quoteText(screenshot.source.displayName)}`, () => insertScreenshot(screenshot, index));
 }
 
 /** Also switches to a layout that shows captions, so that a typed caption is never invisible. */

@@ -27,6 +27,8 @@ export const sourceImageSchema = z.object({
   previewFilename: storedFilenameSchema,
   previewByteCount: z.number(),
   displayName: z.string(),
+  /** True for the app's bundled sample art. */
+  isSample: z.boolean().optional(),
   width: z.int().positive(),
   height: z.int().positive(),
   colorMode: z.enum(['rgb', 'grayscale', 'cmyk']),

@@ -5,13 +5,13 @@ import type { ImageLayer, Scene } from '@/rendering/scene';
 import { getSourcePath, type SourceImage } from './source-image';
 
 export function createSourceLayer(source: SourceImage, rect: Rect): ImageLayer {
-  const { displayName, width, height, hasColorProfile, previewByteCount } = source;
+  const { displayName, isSample, width, height, hasColorProfile, previewByteCount } = source;
   const path = getSourcePath(source.storedFilename);
   const previewPath = getSourcePath(source.previewFilename);
   return {
     type: 'image',
     rect,
-    image: { displayName, width, height, hasColorProfile, path, previewPath, previewByteCount },
+    image: { displayName, isSample, width, height, hasColorProfile, path, previewPath, previewByteCount },
   };
 }
 

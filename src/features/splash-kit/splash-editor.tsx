@@ -1,11 +1,7 @@
-import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 
 import { CardScrollView } from '@/components/layout/card-scroll-view';
-import { Card } from '@/components/ui/card';
 import { StackIllustration } from '@/components/ui/stack-illustration';
-import { SwatchPicker } from '@/components/ui/swatch-picker';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { KitEditor } from '@/features/kit-editor/kit-editor';
 import type { CheckFixes } from '@/features/kit-editor/use-check-banners';
 import { SourcePrompt } from '@/features/source-image/components/source-prompt';
@@ -17,6 +13,7 @@ import { useTemplates } from '@/features/templates/stores/template-store';
 import type { Size } from '@/rendering/geometry';
 
 import { SplashPreview } from './components/splash-preview';
+import { BackgroundCard, SafeAreaCard } from './components/style-cards';
 import { cutsSafeArea } from './scenes/safe-area';
 import { createSplashPlan } from './services/create-splash-plan';
 import { SOURCE_REQUEST } from './splash-import-requests';
@@ -75,24 +72,8 @@ export function SplashEditor(): ReactElement {
           templateId={job.templateId}
           onChange={(templateId) => updateSplashJob({ templateId })}
         />
-        <Card>
-          <SwatchPicker
-            label="Background"
-            value={job.backgroundColor}
-            palette={source ? compact([source.edgeColor, ...source.palette]) : []}
-            onChange={(backgroundColor) => updateSplashJob({ backgroundColor })}
-          />
-        </Card>
-        {templates.some((template) => template.sizes.some(cutsSafeArea)) && (
-          <Card>
-            <SwitchRow
-              label="Keep safe area visible"
-              description="Shrink the artwork a little on tall phones"
-              isOn={job.keepsSafeArea}
-              onChange={(keepsSafeArea) => updateSplashJob({ keepsSafeArea })}
-            />
-          </Card>
-        )}
+        <BackgroundCard />
+        {templates.some((template) => template.sizes.some(cutsSafeArea)) && <SafeAreaCard />}
       </CardScrollView>
     </KitEditor>
   );

@@ -26,6 +26,17 @@ export const DEFAULT_SPLASH_JOB: SplashJob = {
   keepsSafeArea: false,
 };
 
+/** The edge color blends best with Android's splash icon, the one place where an opaque source shows the background. */
+function getAutomaticBackground(source: SourceImage | null): string {
+  return source?.edgeColor ?? DEFAULT_SPLASH_JOB.backgroundColor;
+}
+
+/** Returns the changes for a new source. The background follows the source unless the user has set it. */
+export function replaceSplashSource(job: SplashJob, source: SourceImage | null): Partial<SplashJob> {
+  const isAutomatic = job.backgroundColor === getAutomaticBackground(job.source);
+  return { source, backgroundColor: isAutomatic ? getAutomaticBackground(source) : job.backgroundColor };
+}
+
 export function validateSplashSize({ width, height }: Size): string | null {
   return width === height && width >= MIN_SOURCE_SIDE_PX
     ? null

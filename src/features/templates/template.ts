@@ -30,7 +30,7 @@ const PLATFORMS = [
 ] as const;
 
 /** How a row is drawn. A row without a variant follows the kit's plain rules. */
-export const ICON_VARIANTS = [
+const ICON_VARIANTS = [
   'opaque',
   'dark',
   'tinted',
@@ -161,6 +161,11 @@ export type Platform = Template['platform'];
 export type TemplateFormat = (typeof FORMATS)[number];
 export type Scale = (typeof SCALES)[number];
 export type IconVariant = (typeof ICON_VARIANTS)[number];
+
+/** Returns undefined for a plain row, and for a row that was pasted from another kit's template. */
+export function getIconVariant(size: SizeSpec): IconVariant | undefined {
+  return size.variant && ICON_VARIANTS.find((variant) => variant === size.variant);
+}
 
 export function hasPlatform(templates: Template[], ...platforms: Platform[]): boolean {
   return templates.some((template) => platforms.includes(template.platform));

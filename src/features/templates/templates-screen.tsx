@@ -11,9 +11,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { StackIllustration } from '@/components/ui/stack-illustration';
 import { Text } from '@/components/ui/text';
+import { useStorageBanners } from '@/components/ui/use-storage-banners';
 import { HelpButton } from '@/features/help/help-button';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import { useStorageBanners } from '@/hooks/use-storage-banners';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { NewTemplateSheet } from './components/new-template-sheet';

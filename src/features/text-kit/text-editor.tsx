@@ -20,8 +20,6 @@ import { listLines } from './services/text-lines';
 import { updateTextJob, useTextJob } from './text-store';
 
 const MAX_PREVIEW_HEIGHT_PT = 190;
-/** Used by the preview while no template is selected. */
-const DEFAULT_OUTPUT_SIZE = { width: 1600, height: 600 };
 
 export function TextEditor(): ReactElement {
   const job = useTextJob();
@@ -30,7 +28,6 @@ export function TextEditor(): ReactElement {
   const result = useMemo(() => createTextPlan(job, allTemplates, measureText), [job, allTemplates, measureText]);
   const lines = useMemo(() => listLines(job.text), [job.text]);
   const firstSize = resolveTemplates([job.templateId], allTemplates)[0]?.sizes[0];
-  const outputSize = firstSize ? getPixelSize(firstSize) : DEFAULT_OUTPUT_SIZE;
 
   return (
     <KitEditor
@@ -38,7 +35,9 @@ export function TextEditor(): ReactElement {
       subtitle={describeCounts(lines.length, 'line', result)}
       result={result}
       maxPreviewHeight={MAX_PREVIEW_HEIGHT_PT}
-      renderPreview={(size) => <TextPreview lines={lines} outputSize={outputSize} size={size} />}
+      renderPreview={(size) => (
+        <TextPreview lines={lines} outputSize={firstSize ? getPixelSize(firstSize) : size} size={size} />
+      )}
     >
       <CardScrollView>
         <LinesCard />

@@ -2,22 +2,32 @@ import { z } from 'zod';
 
 import { FONT_IDS } from '@/rendering/fonts';
 import { hexColorSchema } from '@/utils/color';
+import { createRangeSchema } from '@/utils/range';
 
-/** Lengths are in output pixels. */
+/** In output pixels. */
+export const LENGTH_RANGES = {
+  fontSize: { min: 8, max: 512 },
+  strokeWidth: { min: 0, max: 64 },
+  shadowBlur: { min: 0, max: 100 },
+  shadowDx: { min: -100, max: 100 },
+  shadowDy: { min: -100, max: 100 },
+};
+
+/** The fields that a preset sets. */
 const textStyleSchema = z.object({
   fontId: z.enum(FONT_IDS),
-  fontSize: z.int().min(8).max(512),
+  fontSize: createRangeSchema(LENGTH_RANGES.fontSize).int(),
   fillColor: hexColorSchema,
   /** Null turns the gradient off. */
   fillEndColor: hexColorSchema.nullable(),
   strokeColor: hexColorSchema,
   /** The visible width, outside the glyphs. */
-  strokeWidth: z.int().min(0).max(64),
+  strokeWidth: createRangeSchema(LENGTH_RANGES.strokeWidth).int(),
   /** Null turns the shadow off. */
   shadowColor: hexColorSchema.nullable(),
-  shadowBlur: z.int().min(0).max(100),
-  shadowDx: z.int().min(-100).max(100),
-  shadowDy: z.int().min(-100).max(100),
+  shadowBlur: createRangeSchema(LENGTH_RANGES.shadowBlur).int(),
+  shadowDx: createRangeSchema(LENGTH_RANGES.shadowDx).int(),
+  shadowDy: createRangeSchema(LENGTH_RANGES.shadowDy).int(),
 });
 
 export const textJobSchema = textStyleSchema.extend({

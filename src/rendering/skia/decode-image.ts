@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import type { Size } from '../geometry';
 import { runInDisposalScope } from './disposal-scope';
 import { encodePng } from './encode-png';
-import { createData, createRasterImage, createRgbaInfo, getImageSize, rasterize } from './raster';
+import { createData, createRasterImage, createRgbaInfo, getImageSize, rasterize, readPixels } from './raster';
 
 function openEncodedImage(bytes: Uint8Array): SkImage | null {
   return runInDisposalScope((track) => Skia.Image.MakeImageFromEncoded(track(createData(bytes))));

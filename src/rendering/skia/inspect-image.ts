@@ -1,8 +1,8 @@
 import { AlphaType, type SkImage } from '@shopify/react-native-skia';
 
-import type { Size } from '../geometry';
+import { limitSize, type Size } from '../geometry';
 import type { ImageInspection } from '../image-renderer';
-import { getPreviewSize, limitSize } from '../scene-images';
+import { getPreviewSize } from '../scene-images';
 import { decodeImage } from './decode-image';
 import { runInDisposalScope } from './disposal-scope';
 import { encodePng } from './encode-png';

@@ -6,7 +6,7 @@ import type { ImageReference } from '../scene';
 import { decodeImageOrThrow } from './decode-image';
 import { ImagePyramid } from './image-pyramid';
 
-async function readImageFile(fileStore: FileStore, path: StorePath, displayName: string): Promise<Uint8Array> {
+async function readSourceBytes(fileStore: FileStore, path: StorePath, displayName: string): Promise<Uint8Array> {
   try {
     return await fileStore.readFile(path);
   } catch (cause) {
@@ -15,11 +15,11 @@ async function readImageFile(fileStore: FileStore, path: StorePath, displayName:
 }
 
 export async function loadOriginal(fileStore: FileStore, image: ImageReference): Promise<ImagePyramid> {
-  const bytes = await readImageFile(fileStore, image.path, image.displayName);
+  const bytes = await readSourceBytes(fileStore, image.path, image.displayName);
   return new ImagePyramid(decodeImageOrThrow(bytes, image.hasColorProfile));
 }
 
 export async function loadPreview(fileStore: FileStore, image: ImageReference): Promise<ImagePyramid> {
-  const bytes = await readImageFile(fileStore, image.previewPath, image.displayName);
+  const bytes = await readSourceBytes(fileStore, image.previewPath, image.displayName);
   return new ImagePyramid(decodeImageOrThrow(bytes, false));
 }

@@ -8,7 +8,7 @@ import { getImageSize, rasterize } from './raster';
 import { createCatmullRomShader, createLanczosHalvingShader, createLinearShader } from './shaders';
 
 /** A shader and the pixel size of the image that it samples. */
-export interface ImageShader extends Size {
+interface ImageShader extends Size {
   shader: SkShader;
 }
 

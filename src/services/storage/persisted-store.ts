@@ -36,6 +36,7 @@ export function createPersistedStore<Value extends object>(
   let storage: KeyValueStore;
   let hasRead = false;
   let unsavedChanges: Partial<Value> | null = null;
+  let pendingBackupText: string | null = null;
   let lastSync = Promise.resolve();
 
   function reportFault(fault: StorageFault): void {
@@ -47,12 +48,9 @@ export function createPersistedStore<Value extends object>(
     if (text === null) return;
 
     const { value, isDamaged } = parseValue(text, options);
-    try {
-      if (isDamaged || unsavedChanges) await writeBackup(storage, key, text);
-    } finally {
-      const changes = unsavedChanges ?? {};
-      useValue.setState(mergeChanges?.(value, changes) ?? { ...value, ...changes }, true);
-    }
+    if (isDamaged || unsavedChanges) pendingBackupText = text;
+    const changes = unsavedChanges ?? {};
+    useValue.setState(mergeChanges?.(value, changes) ?? { ...value, ...changes }, true);
     if (isDamaged) {
       unsavedChanges ??= {};
       reportFault('damaged');
@@ -60,6 +58,9 @@ export function createPersistedStore<Value extends object>(
   }
 
   async function writeValue(): Promise<void> {
+    if (pendingBackupText !== null) await writeBackup(storage, key, pendingBackupText);
+    pendingBackupText = null;
+
     const writtenChanges = unsavedChanges;
     const text = serializeValue(useValue.getState());
     if (new TextEncoder().encode(text).length > MAX_VALUE_BYTE_COUNT) return reportFault('tooLarge');
@@ -94,6 +95,7 @@ export function createPersistedStore<Value extends object>(
       storage = keyValueStore;
       hasRead = false;
       unsavedChanges = null;
+      pendingBackupText = null;
       useValue.setState(defaultValue, true);
       await enqueueSync();
     },
@@ -106,7 +108,7 @@ export function createPersistedStore<Value extends object>(
 
     async readAllText() {
       if (!hasRead) throw new Error(`Stored value has not been read: key=${key}`);
-      return [serializeValue(useValue.getState()), ...(await readBackups(storage, key))].join('\n');
+      return [serializeValue(useValue.getState()), pendingBackupText, ...(await readBackups(storage, key))].join('\n');
     },
   };
 }

@@ -13,7 +13,7 @@ export interface ValueFormat<Value> {
   defaultValue: Value;
 }
 
-export interface ParsedValue<Value> {
+interface ParsedValue<Value> {
   value: Value;
   /** True when any part of the stored text was dropped. */
   isDamaged: boolean;
@@ -42,7 +42,8 @@ export function parseValue<Value>(text: string, { schema, defaultValue }: ValueF
   const [, envelope] = attempt(() => envelopeSchema.parse(JSON.parse(text)));
   if (!envelope) return { value: defaultValue, isDamaged: true };
 
-  const result = schema.safeParse(envelope.data);
+  // A field that a later release adds is absent from older data, and takes its default.
+  const result = schema.safeParse({ ...defaultValue, ...envelope.data });
   if (result.success) return { value: result.data, isDamaged: false };
 
   const repaired = schema.safeParse({ ...defaultValue, ...removeInvalidEntries(envelope.data, result.error.issues) });

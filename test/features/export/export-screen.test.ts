@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { installFakeRenderSession, stallNextRender } from '@test/fakes/fake-render-session';
-import { getControl, launchKit, press, shareZip, startExport, typeText } from '@test/support/app-driver';
+import { getControl, launchKit, press, shareZip, startExport, typeText, waitForImport } from '@test/support/app-driver';
 import { createPngFile, drawSolid } from '@test/support/input-images';
 
 let services;
@@ -29,12 +29,19 @@ it('keeps the screen awake only during the run', async () => {
   await waitFor(() => expect(services.releaseWakeLock).toHaveBeenCalledTimes(1));
 });
 
-it('does not start until there is enough storage', async () => {
+it('does not start without enough storage', async () => {
   services.fileStore.freeByteCount = 1000;
   await press('Export');
+
   await press('Try again');
+
   expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
   expect(session.renderPng).not.toHaveBeenCalled();
+});
+
+it('starts on a retry after storage has been freed', async () => {
+  services.fileStore.freeByteCount = 1000;
+  await press('Export');
 
   services.fileStore.freeByteCount = 1e9;
   await press('Try again');
@@ -78,7 +85,16 @@ it('makes one zip when both taps of a double tap land on Export', async () => {
   expect(services.acquireWakeLock).toHaveBeenCalledTimes(1);
 });
 
-it('asks before leaving mid-run, and cancels when the user leaves', async () => {
+it('asks before leaving mid-run', async () => {
+  stallNextRender(session);
+  await startExport();
+
+  await press('Back');
+
+  expect(screen.getByText('Stop this export?')).toBeOnTheScreen();
+});
+
+it('cancels when the user leaves mid-run', async () => {
   const resumeRender = stallNextRender(session);
   await startExport();
 
@@ -148,9 +164,22 @@ describe('Export all', () => {
     expect((await shareZip(services)).paths).toEqual(['Effect Text/Title/01-go.png']);
   });
 
+  it('starts with sample art switched off', async () => {
+    await press('Back');
+    await press('Image Assets');
+    await press('Try a sample');
+    await waitForImport();
+    await press('Back');
+
+    await press('Export all');
+
+    expect(getControl('Icon', 'switch')).toBeChecked();
+    expect(getControl('Image Assets', 'switch')).not.toBeChecked();
+  });
+
   it('says why a blocked kit is left out', async () => {
     await addTextAndOpenExportAll('a'.repeat(201));
 
-    expect(screen.getByText(/^Effect Text: Left out. Line 1 is too long/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Effect Text: Left out. “a+…a+” is too long/)).toBeOnTheScreen();
   });
 });

@@ -129,6 +129,13 @@ describe.each([
   });
 });
 
+it('stops when the rendered files pass 2 GB', async () => {
+  installFakeRenderSession(pipeline.services).renderPng.mockResolvedValue({ length: 700_000_000 });
+  jest.spyOn(fileStore, 'writeFile').mockResolvedValue();
+
+  expect(await pipeline.runExport(plan)).toEqual({ state: 'failed', message: expect.stringMatching(/2 GB limit/) });
+});
+
 it('names a source that was deleted after it was picked', async () => {
   await fileStore.deletePath('documents/sources');
 

@@ -12,7 +12,7 @@ import {
   readFixture,
   readFixtureBytes,
 } from '@test/support/input-images';
-import { decodePng, getChannelError } from '@test/support/output-files';
+import { decodePng, getMaxDifference } from '@test/support/output-files';
 import { findCheck, Pipeline } from '@test/support/pipeline';
 
 let pipeline;
@@ -41,7 +41,7 @@ describe('color', () => {
   it('converts Display P3 to sRGB', async () => {
     const image = await renderSource(readFixture('display_p3.png'));
 
-    expect(getChannelError(image.getPixel(512, 512), [233, 60, 26])).toBeLessThanOrEqual(2);
+    expect(getMaxDifference(image.getPixel(512, 512), [233, 60, 26])).toBeLessThanOrEqual(2);
   });
 
   it('keeps the colors of a PNG that marks sRGB with gAMA and cHRM', async () => {
@@ -59,7 +59,7 @@ describe('color', () => {
     const image = await renderSource(readFixture('rgba_16bit.png'));
 
     expect(image.bitDepth).toBe(8);
-    expect(getChannelError(image.getPixel(300, 500), expected.getPixel(300, 500))).toBeLessThanOrEqual(1);
+    expect(getMaxDifference(image.getPixel(300, 500), expected.getPixel(300, 500))).toBeLessThanOrEqual(1);
   });
 
   it('keeps the color of a palette PNG and turns its transparent half white', async () => {
@@ -98,7 +98,7 @@ describe('color', () => {
       await encodeFile(drawSolid('#C86450', 16).withIccProfile('cmyk').jpeg({ quality: 100 })),
     );
 
-    expect(getChannelError(image.getPixel(8, 8), [200, 100, 80])).toBeLessThanOrEqual(8);
+    expect(getMaxDifference(image.getPixel(8, 8), [200, 100, 80])).toBeLessThanOrEqual(8);
   });
 });
 
@@ -140,7 +140,7 @@ describe('formats', () => {
     const image = await renderSource(await encodeFile(drawSolid('#EB6F93', 64, 32).toFormat(format), 'source.png'));
 
     expect([image.width, image.height]).toEqual([64, 32]);
-    expect(getChannelError(image.getPixel(8, 8), [235, 111, 147])).toBeLessThanOrEqual(3);
+    expect(getMaxDifference(image.getPixel(8, 8), [235, 111, 147])).toBeLessThanOrEqual(3);
   });
 
   it('passes HEIC to the transcoder under its real extension', async () => {

@@ -6,6 +6,8 @@ const pipeline = new Pipeline();
 it.each([
   ['a ring on transparency', 'transparentLogo', () => drawRing('black')],
   ['a ring on blue', 'logoOnColor', () => drawRing('white', 'blue')],
+  ['an icon with rounded corners', 'fullBleed', () => drawImage('<rect width="1024" height="1024" rx="229"/>')],
+  ['a disc that touches the border', 'transparentLogo', () => drawImage('<circle cx="512" cy="512" r="512"/>')],
   ['a gradient', 'fullBleed', () => drawIllustration()],
   ['a solid color', 'fullBleed', () => drawSolid('red')],
   ['a fully transparent image', 'fullBleed', () => drawImage('')],

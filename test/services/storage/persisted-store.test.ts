@@ -131,6 +131,12 @@ describe('a store of plain fields', () => {
     expect(store.useValue.getState()).toEqual({ text: 'kept', size: 1 });
   });
 
+  it('gives a missing field its default without a notice', async () => {
+    await store.load(createKeyValueStore({ 'jobs.test': '{"version":1,"data":{"text":"kept"}}' }));
+
+    expect([listFaults(), store.useValue.getState()]).toEqual([[], { text: 'kept', size: 1 }]);
+  });
+
   it('reports a value above 1 MB instead of writing it', async () => {
     const storage = createKeyValueStore();
     await store.load(storage);

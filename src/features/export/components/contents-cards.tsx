@@ -12,6 +12,7 @@ import { PLATFORM_DETAILS } from '@/features/templates/platforms';
 import { formatCount } from '@/utils/format-text';
 
 import { listOutputs, type OutputGroup } from '../export-plan';
+import { hasOnlySampleArt } from '../merged-plan';
 import type { ExportProgress } from '../services/run-export';
 
 const KIT_ICONS: Record<KitType, IconName> = {
@@ -89,7 +90,7 @@ export function KitsCard({ groups, progress, excludedKitTypes, onToggle }: KitsC
             >
               <Row
                 title={KIT_TITLES[kitType]}
-                subtitle={formatCount(listOutputs(kitGroups).length, 'file')}
+                subtitle={`${formatCount(listOutputs(kitGroups).length, 'file')}${hasOnlySampleArt(kitGroups) ? ' · sample art' : ''}`}
                 leading={<IconTile name={KIT_ICONS[kitType]} />}
                 trailing={
                   progress && isIncluded ? (

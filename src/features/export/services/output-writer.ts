@@ -7,7 +7,7 @@ import type { IconContainerOutput, Output } from '../export-plan';
 
 export const STORAGE_ADVICE = 'Your phone may be out of storage.';
 
-export interface WrittenFile {
+interface WrittenFile {
   path: StorePath;
   byteCount: number;
 }

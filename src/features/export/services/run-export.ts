@@ -17,14 +17,14 @@ export type ExportProgress =
   | { state: 'rendering'; doneCount: number; filename: string; doneCountByGroupId: Record<string, number> }
   | { state: 'packaging'; doneCount: number };
 
-export type ExportResult =
+type ExportResult =
   | { state: 'done'; zipPath: StorePath; zipByteCount: number }
   | { state: 'failed'; message: string }
   | { state: 'cancelled' };
 
 export type ExportRun = { state: 'idle' } | ExportProgress | ExportResult;
 
-export interface ExportOptions {
+interface ExportOptions {
   services: Pick<AppServices, 'fileStore' | 'imageRenderer'>;
   signal: AbortSignal;
   onProgress: (progress: ExportProgress) => void;

@@ -17,6 +17,10 @@ import {
   SAFE_RADIUS_RATIOS,
 } from './placement';
 
+/** The feature graphic's icon as a share of its height, and a logo's radius as a share of that icon's side. */
+const FEATURE_ICON_SIDE_RATIO = 0.64;
+const FEATURE_LOGO_RADIUS_RATIO = 0.6;
+
 /** A launcher shows the central 72 dp of a 108 dp layer. */
 function getVisibleFrame(frame: Rect): Rect {
   return insetRect(frame, getShortSide(frame) / 6);
@@ -96,9 +100,9 @@ export function createNotificationLayers(design: IconDesign, frame: Rect): Layer
 export function createFeatureGraphicLayers(design: IconDesign, frame: Rect): Layer[] {
   const { source } = design;
   const side = getShortSide(frame);
-  const iconFrame = centerRect(createSquare(0.64 * side), frame);
+  const iconFrame = centerRect(createSquare(FEATURE_ICON_SIDE_RATIO * side), frame);
   const backdrop = createBackdropLayer(design, frame);
-  const artwork = createMaskedArtwork(design, iconFrame, 0.6);
+  const artwork = createMaskedArtwork(design, iconFrame, FEATURE_LOGO_RADIUS_RATIO);
   if (isLogo(source)) return [backdrop, artwork];
 
   const icon: Layer = { type: 'group', clip: createIos7Shape(iconFrame), layers: [backdrop, artwork] };

@@ -15,18 +15,14 @@ import {
 } from './artwork-effects';
 import { getBackdropColors } from './backdrop';
 import { applyMaskToCutout } from './masks';
-import { applyPosition, getCoverRect, getPlainRect, isLogo } from './placement';
+import { applyPosition, getPlainRect, isLogo } from './placement';
 import { createPlainLayers } from './plain-icon';
 
 /** The macOS icon grid, on a 1024 px canvas. */
 const MAC_GRID = { side: 1024, margin: 100, radius: 185.4, shadowOffset: 10, shadowSigma: 5 };
 
-function getArtworkRect(design: IconDesign, source: SourceImage, frame: Rect): Rect {
-  return (isLogo(source) ? getPlainRect : getCoverRect)(design, source, frame);
-}
-
 function createPositionedCutout(design: IconDesign, source: SourceImage, frame: Rect): Layer {
-  return applyPosition(design, frame, createCutoutLayer(source, getArtworkRect(design, source, frame)));
+  return applyPosition(design, frame, createCutoutLayer(source, getPlainRect(design, source, frame)));
 }
 
 export function createGlassLayers(design: IconDesign, frame: Rect): Layer[] {
@@ -36,11 +32,9 @@ export function createGlassLayers(design: IconDesign, frame: Rect): Layer[] {
 function createDarkArtwork(design: IconDesign, frame: Rect): Layer {
   const { source, darkSource } = design;
   if (darkSource)
-    return applyPosition(design, frame, createSourceLayer(darkSource, getArtworkRect(design, darkSource, frame)));
-  return (isLogo(source) ? lightenLogo : dimIllustration)(
-    source.artwork,
-    createPositionedCutout(design, source, frame),
-  );
+    return applyPosition(design, frame, createSourceLayer(darkSource, getPlainRect(design, darkSource, frame)));
+  const cutout = createPositionedCutout(design, source, frame);
+  return isLogo(source) ? lightenLogo(source.artwork, cutout) : dimIllustration(source.artwork, cutout);
 }
 
 export function createDarkLayers(design: IconDesign, frame: Rect): Layer[] {

@@ -18,7 +18,7 @@ const NEIGHBOR_COLORS = [
   ['#FF8FA8', '#F0426B'],
 ] as const;
 
-function createPill(rect: Rect, color: string, radius = rect.height / 2): Layer {
+function createRoundedRectLayer(rect: Rect, color: string, radius = rect.height / 2): Layer {
   return { type: 'shape', shape: { type: 'roundedRect', rect, radius }, paint: color };
 }
 
@@ -67,7 +67,7 @@ export function createHomeScreenScene(icon: Scene, size: Size): Scene {
           { type: 'text', text: 'Your app', fontId: 'inter', fontSize: 11, anchor, paint: '#FFFFFF' },
         ];
       }
-      const label = createPill({ x: anchor.x - 18, y: anchor.y - 7, width: 36, height: 6 }, '#FFFFFF59');
+      const label = createRoundedRectLayer({ x: anchor.x - 18, y: anchor.y - 7, width: 36, height: 6 }, '#FFFFFF59');
       return [...createNeighborIcon(rect, column + 2 * row), label];
     }),
   );
@@ -95,10 +95,10 @@ export function createDockScene(icon: Scene, size: Size): Scene {
   );
   const runningDot = { x: getCenter(frame).x - 2, y: iconRect.y + DOCK_ICON_SIDE_PT - 1, width: 4, height: 4 };
   const layers = [
-    createPill(dockRect, '#FFFFFF47', 24),
+    createRoundedRectLayer(dockRect, '#FFFFFF47', 24),
     ...neighbors,
     embedScene(icon, iconRect),
-    createPill(runningDot, '#FFFFFF'),
+    createRoundedRectLayer(runningDot, '#FFFFFF'),
   ];
   return createPanelScene(size, ['#7C93C9', '#39456F'], layers);
 }
@@ -109,11 +109,11 @@ export function createBrowserScene(icon: Scene, size: Size): Scene {
     size,
     ['#D5D9E2', null],
     [
-      createPill({ x: 12, y: 12, width: 132, height: 48 }, '#FFFFFF', 10),
+      createRoundedRectLayer({ x: 12, y: 12, width: 132, height: 48 }, '#FFFFFF', 10),
       embedScene(icon, { x: 24, y: 21, ...createSquare(FAVICON_SIDE_PT) }),
       { type: 'text', text: 'Your site', fontId: 'inter', fontSize: 12, anchor: { x: 74, y: 33.5 }, paint: '#3A3E48' },
       createFillLayer({ x: 0, y: 46, width: size.width, height: 38 }, '#FFFFFF'),
-      createPill({ x: 12, y: 53, width: size.width - 24, height: 24 }, '#ECEEF3'),
+      createRoundedRectLayer({ x: 12, y: 53, width: size.width - 24, height: 24 }, '#ECEEF3'),
       createFillLayer(page, '#F6F7FA'),
       embedScene(icon, centerRect(createSquare(48), page)),
     ],

@@ -14,6 +14,7 @@ import type { Layer, Scene } from '@/rendering/scene';
 
 import type { IconDesign } from '../icon-job';
 import { createMonochromeLayers, getSilhouetteSource } from './android-variants';
+import { createBackdropLayer } from './backdrop';
 import { createBrowserScene, createDockScene, createHomeScreenScene, createSizeRowScene } from './context-scenes';
 import { createPlainIcon, flattensOnWhite } from './plain-icon';
 import { createVariantIcon } from './variants';
@@ -42,7 +43,7 @@ export function createRoundedIconScene(design: IconDesign): Scene {
   return clipScene(createPlainIcon(design, SIZE, 'ios').scene, createIos7Shape);
 }
 
-/** The exported pixels, with the corners that iOS will crop dimmed. */
+/** A row without a variant, with the corners that iOS will crop dimmed. */
 function createDefaultScene(design: IconDesign, templates: Template[], size: Size): Scene {
   const isStoreIcon = flattensOnWhite(templates);
   const { scene, hasAlpha } = createPlainIcon(design, SIZE, isStoreIcon ? 'ios' : 'custom');
@@ -67,6 +68,14 @@ function createTintedScene(design: IconDesign): Scene {
   return clipScene(createScene(SIZE, [layer]), createIos7Shape);
 }
 
+/** The Icon Composer layer on its fill, without the system's glass effect. */
+function createGlassScene(design: IconDesign): Scene {
+  return clipScene(
+    createScene(SIZE, [createBackdropLayer(design, FRAME), ...getVariantLayers(design, 'glassLayer')]),
+    createIos7Shape,
+  );
+}
+
 function createThemedScene(design: IconDesign): Scene {
   // The 108 dp layer overflows the scene, so that its visible 72 dp fill it.
   const layers = createMonochromeLayers(design, insetRect(FRAME, -SIZE.width / 4)) ?? [];
@@ -86,6 +95,7 @@ export const ICON_VIEWS: IconView[] = [
   DEFAULT_VIEW,
   { label: 'Dark', isAvailable: (templates) => hasVariant(templates, 'dark'), createScene: createDarkScene },
   { label: 'Tinted', isAvailable: (templates) => hasVariant(templates, 'tinted'), createScene: createTintedScene },
+  { label: 'Glass', isAvailable: (templates) => hasVariant(templates, 'glassLayer'), createScene: createGlassScene },
   {
     label: 'Android',
     isAvailable: (templates) => hasVariant(templates, 'adaptiveForeground'),

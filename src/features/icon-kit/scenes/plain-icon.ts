@@ -1,5 +1,5 @@
 import { createSourceLayer } from '@/features/source-image/source-scene';
-import { hasVariant, type Platform, type Template } from '@/features/templates/template';
+import { getIconVariant, hasVariant, type Platform, type Template } from '@/features/templates/template';
 import { createRect, type Rect, type Size } from '@/rendering/geometry';
 import type { PngRequest } from '@/rendering/image-renderer';
 import {
@@ -25,9 +25,13 @@ export function forbidsAlpha(platform: Platform): boolean {
   return OPAQUE_PLATFORMS.includes(platform);
 }
 
+export function hasPlainStoreIcon({ platform, sizes }: Template): boolean {
+  return forbidsAlpha(platform) && sizes.some((size) => !getIconVariant(size));
+}
+
 /** Returns whether any of `templates` has an icon in which transparency becomes white by default. */
 export function flattensOnWhite(templates: Template[]): boolean {
-  return templates.some((template) => forbidsAlpha(template.platform)) || hasVariant(templates, 'opaque', 'playStore');
+  return templates.some(hasPlainStoreIcon) || hasVariant(templates, 'opaque', 'playStore');
 }
 
 /** Returns background, positioned source and mask. `defaultColor` is the background when the job has none. */

@@ -1,4 +1,4 @@
-import { ICON_VARIANTS, type IconVariant, type SizeSpec } from '@/features/templates/template';
+import type { IconVariant } from '@/features/templates/template';
 import { createRect, type Rect, type Size } from '@/rendering/geometry';
 import type { PngRequest } from '@/rendering/image-renderer';
 import { createScene } from '@/rendering/layers';
@@ -36,11 +36,6 @@ const VARIANT_RULES: Record<IconVariant, VariantRule> = {
   featureGraphic: { hasAlpha: false, createLayers: android.createFeatureGraphicLayers },
   maskable: { hasAlpha: false, createLayers: android.createMaskableLayers },
 };
-
-/** Returns undefined for a plain row, and for a row that was pasted from another kit's template. */
-export function getIconVariant(size: SizeSpec): IconVariant | undefined {
-  return ICON_VARIANTS.find((variant) => variant === size.variant);
-}
 
 export function createVariantIcon(design: IconDesign, size: Size, variant: IconVariant): PngRequest | null {
   const { hasAlpha, createLayers } = VARIANT_RULES[variant];

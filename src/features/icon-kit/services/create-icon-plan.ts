@@ -4,16 +4,13 @@ import { listPngOutputs, type OutputGroup } from '@/features/export/export-plan'
 import { createKitPlan, describeTemplateGroup } from '@/features/export/kit-plan';
 import { checkColorMode, checkEnlargement, type CheckResult, collectChecks } from '@/features/export/plan-checks';
 import type { PlanResult } from '@/features/kit-editor/kit';
-import {
-  assignDirectories,
-  type PlacedTemplate,
-  resolveTemplates,
-} from '@/features/templates/services/template-selection';
-import { getPixelSize, getSizePath, type Template } from '@/features/templates/template';
+import { assignDirectories, type TemplateDestination } from '@/features/templates/services/template-directories';
+import { resolveTemplates } from '@/features/templates/services/template-selection';
+import { getIconVariant, getPixelSize, getSizePath, type Template } from '@/features/templates/template';
 import { createSlug, joinPath, removeExtension } from '@/formats/file-names';
 
 import type { IconDesign, IconJob } from '../icon-job';
-import { checkContrast, checkCorners, checkSafeZones, checkSilhouette } from './icon-checks';
+import { checkAlpha, checkContrast, checkCorners, checkSafeZones, checkSilhouette } from './icon-checks';
 import {
   createCatalogOutput,
   createFormatOutputs,
@@ -25,7 +22,7 @@ import {
 import { getIconInstructions } from './icon-instructions';
 import { createRoundedIconScene } from '../scenes/icon-views';
 import { createPlainIcon } from '../scenes/plain-icon';
-import { createVariantIcon, getIconVariant } from '../scenes/variants';
+import { createVariantIcon } from '../scenes/variants';
 
 const MIXED_TEMPLATES_CHECK: CheckResult = {
   code: 'contentsJson',
@@ -34,7 +31,7 @@ const MIXED_TEMPLATES_CHECK: CheckResult = {
     'With a custom template selected, the Xcode sets get no Contents.json. Export it separately to keep them complete.',
 };
 
-function createIconSet(design: IconDesign, { template, directory }: PlacedTemplate): IconSet {
+function createIconSet(design: IconDesign, { template, directory }: TemplateDestination): IconSet {
   const rows = template.sizes.map((size): IconRow | null => {
     const variant = getIconVariant(size);
     const pixelSize = getPixelSize(size);
@@ -69,14 +66,15 @@ export function createIconPlan(job: IconJob, allTemplates: Template[]): PlanResu
 
   const design = { ...job, source };
   const sets = assignDirectories(templates, [ICNS_DIRECTORY])
-    .map((placed) => createIconSet(design, placed))
+    .map((destination) => createIconSet(design, destination))
     .filter((set) => set.rows.length > 0);
-  if (sets.length === 0) return { plan: null, blockedReason: 'These icons need a silhouette. Add a monochrome image.' };
+  if (sets.length === 0)
+    return { plan: null, blockedReason: 'These icons need a silhouette. Tap Monochrome image to add one.' };
 
   const hasContentsJson = templates.every((template) => template.builtIn);
   const groups = createGroups(design, sets, hasContentsJson);
   const checks = [
-    cornerCheck,
+    cornerCheck ?? checkAlpha(sets),
     checkContrast(design, templates),
     checkSafeZones(design, templates),
     !hasContentsJson && sets.some(isCatalogSet) ? MIXED_TEMPLATES_CHECK : null,

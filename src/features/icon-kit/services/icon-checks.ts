@@ -1,21 +1,23 @@
 import { compact } from 'es-toolkit';
 
-import type { CheckResult } from '@/features/export/plan-checks';
+import { checkOpaque, type CheckResult } from '@/features/export/plan-checks';
 import { hasPlatform, hasVariant, type Template } from '@/features/templates/template';
 import { createRect, createSquare, type Rect } from '@/rendering/geometry';
 import { getLuma, WHITE } from '@/utils/color';
 import { formatList } from '@/utils/format-text';
 
 import type { IconDesign, IconJob } from '../icon-job';
+import type { IconSet } from './icon-formats';
 import { getSilhouetteSource } from '../scenes/android-variants';
 import { getArtworkReach, getPlainRect, getSafeCircleRect, isLogo, SAFE_RADIUS_RATIOS } from '../scenes/placement';
-import { flattensOnWhite, forbidsAlpha } from '../scenes/plain-icon';
-import { getIconVariant } from '../scenes/variants';
+import { flattensOnWhite, forbidsAlpha, hasPlainStoreIcon } from '../scenes/plain-icon';
 
 const FRAME = createRect(createSquare(1024));
 /** The artwork is measured on a reduced copy, which overstates its radius by up to this factor. */
 const RADIUS_TOLERANCE = 1.02;
 const MIN_LUMA_CONTRAST = 0.1;
+const MIN_WHITE_LUMA = 0.92;
+const MAX_BLACK_LUMA = 0.09;
 
 interface SafeZone {
   name: string;
@@ -25,17 +27,23 @@ interface SafeZone {
 }
 
 export function checkCorners({ cornerStyle }: IconJob, templates: Template[]): CheckResult {
-  const code = 'corners';
-  const hasStoreIcon = templates.some(
-    ({ platform, sizes }) => forbidsAlpha(platform) && sizes.some((size) => !getIconVariant(size)),
-  );
-  if (!hasStoreIcon) return null;
-  if (cornerStyle === 'none') return { code, status: 'pass', message: 'No alpha channel in the App Store icon' };
+  if (cornerStyle === 'none' || !templates.some(hasPlainStoreIcon)) return null;
   return {
-    code,
+    code: 'corners',
     status: 'warning',
     message: 'iOS rounds icons itself. The App Store rejects an icon with transparent corners.',
   };
+}
+
+/** The dark appearance and an Icon Composer layer are meant to be transparent. */
+export function checkAlpha(sets: IconSet[]): CheckResult {
+  const storeRows = sets
+    .filter(({ template }) => forbidsAlpha(template.platform))
+    .flatMap(({ rows }) => rows.filter(({ size }) => size.variant !== 'dark' && size.variant !== 'glassLayer'));
+  return checkOpaque(
+    storeRows.map((row) => row.output),
+    'App Store icons',
+  );
 }
 
 function listSafeZones(design: IconDesign, templates: Template[]): SafeZone[] {
@@ -92,13 +100,13 @@ export function checkSilhouette(design: IconDesign, templates: Template[]): Chec
   };
 }
 
-/** Applies to a logo without palette colors only: two colors of the same luma can still differ in hue. */
+/** Applies only to a logo that is nearly all white or black: other colors of the same luma can still differ in hue. */
 export function checkContrast(
   { source, backgroundColor, backgroundEndColor }: IconDesign,
   templates: Template[],
 ): CheckResult {
   const { kind, luma } = source.artwork;
-  if (kind !== 'transparentLogo' || source.palette.length > 0) return null;
+  if (kind !== 'transparentLogo' || (luma.low < MIN_WHITE_LUMA && luma.high > MAX_BLACK_LUMA)) return null;
   if (!backgroundColor && !flattensOnWhite(templates)) return null;
 
   const backgroundLumas = (backgroundColor ? compact([backgroundColor, backgroundEndColor]) : [WHITE]).map(getLuma);

@@ -7,7 +7,7 @@ import {
   type PngOutput,
   type TextOutput,
 } from '@/features/export/export-plan';
-import type { PlacedTemplate } from '@/features/templates/services/template-selection';
+import type { TemplateDestination } from '@/features/templates/services/template-directories';
 import { hasFormat, type SizeSpec, type TemplateFormat } from '@/features/templates/template';
 import { ADAPTIVE_ICON_PATHS, createAdaptiveIconXml } from '@/formats/android-resources';
 import { type CatalogImage, CONTENTS_FILENAME, createImagesJson, sortStickersImages } from '@/formats/contents-json';
@@ -33,7 +33,7 @@ export interface IconRow {
 }
 
 /** A selected template with the rows that the design can fill. */
-export interface IconSet extends PlacedTemplate {
+export interface IconSet extends TemplateDestination {
   rows: IconRow[];
 }
 

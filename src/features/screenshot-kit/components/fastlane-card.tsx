@@ -7,8 +7,8 @@ import { LinkRow } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 
+import { LISTING_LOCALES } from '../listing-locales';
 import { updateScreenshotJob, useScreenshotJob } from '../screenshot-store';
-import { STORE_LOCALES } from '../store-locales';
 
 export function FastlaneCard(): ReactElement {
   const job = useScreenshotJob();
@@ -32,7 +32,7 @@ export function FastlaneCard(): ReactElement {
           <LinkRow
             icon="language-outline"
             title="Locale"
-            subtitle={`${STORE_LOCALES[job.locale]?.name} · ${job.locale}`}
+            subtitle={`${LISTING_LOCALES[job.locale]?.name} · ${job.locale}`}
             onPress={() => setIsSheetOpen(true)}
           />
         </View>
@@ -40,7 +40,7 @@ export function FastlaneCard(): ReactElement {
       {isSheetOpen && (
         <Sheet title="Locale" onClose={() => setIsSheetOpen(false)}>
           <View role="radiogroup">
-            {Object.entries(STORE_LOCALES).map(([locale, { name }]) => (
+            {Object.entries(LISTING_LOCALES).map(([locale, { name }]) => (
               <ChoiceRow
                 key={locale}
                 label={name}

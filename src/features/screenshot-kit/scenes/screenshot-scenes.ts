@@ -25,9 +25,9 @@ export function getOutputSize(classSize: Size, platform: Platform, source: Sourc
     : classSize;
 }
 
-function createPlainLayers({ fitMode, fillColor }: ScreenshotJob, source: SourceImage, size: Size): Layer[] {
+function createResizedLayers({ fitMode, fillColor }: ScreenshotJob, source: SourceImage, size: Size): Layer[] {
   const frame = createRect(size);
-  const rect = (fitMode === 'fill' ? getFillRect : getFitRect)(source, frame);
+  const rect = fitMode === 'fill' ? getFillRect(source, frame) : getFitRect(source, frame);
   return [createFillLayer(frame, fillColor), createSourceLayer(source, rect)];
 }
 
@@ -78,7 +78,7 @@ export function createScreenshotScenes(
     createScene(
       outputSize,
       job.layout === 'plain'
-        ? createPlainLayers(job, screenshot.source, outputSize)
+        ? createResizedLayers(job, screenshot.source, outputSize)
         : createFramedLayers(job, screenshot, outputSize, layout),
     ),
   );

@@ -2,14 +2,17 @@ import { sumBy, zipWith } from 'es-toolkit';
 
 import { listPngOutputs, type OutputGroup, type PngOutput } from '@/features/export/export-plan';
 import { createKitPlan, describeTemplateGroup } from '@/features/export/kit-plan';
-import { checkColorMode, checkEnlargement, checkGlyphs, type CheckResult } from '@/features/export/plan-checks';
+import {
+  checkColorMode,
+  checkEnlargement,
+  checkGlyphs,
+  checkOpaque,
+  type CheckResult,
+} from '@/features/export/plan-checks';
 import { validateFileCount } from '@/features/export/services/export-limits';
 import type { PlanResult } from '@/features/kit-editor/kit';
-import {
-  assignDirectories,
-  type PlacedTemplate,
-  resolveTemplates,
-} from '@/features/templates/services/template-selection';
+import { assignDirectories, type TemplateDestination } from '@/features/templates/services/template-directories';
+import { resolveTemplates } from '@/features/templates/services/template-selection';
 import { getPixelSize, type Template } from '@/features/templates/template';
 import { createSlug, formatSequenceNumber, joinPath, removeExtension } from '@/formats/file-names';
 import type { MeasureText } from '@/rendering/image-renderer';
@@ -17,23 +20,24 @@ import { createRowScene } from '@/rendering/layers';
 
 import { createScreenshotScenes } from '../scenes/screenshot-scenes';
 import { type ScreenshotJob, showsCaptions } from '../screenshot-job';
-import { FASTLANE_DIRECTORY, getScreenshotInstructions, listRowDestinations } from './screenshot-destinations';
+import { checkCount, checkPlaySizes, checkRequiredClasses } from './listing-checks';
+import { FASTLANE_DIRECTORY, isForFastlane, listRowDestinations } from './screenshot-destinations';
+import { getScreenshotInstructions } from './screenshot-instructions';
 import { checkCaptions, checkCropping, checkStatusBars } from './source-checks';
-import { checkAlpha, checkCount, checkPlaySizes, checkRequiredClasses } from './store-checks';
 
 /** A capture from the smallest Dynamic Island iPhone is enlarged by 1.12 for the largest, which is not visible. */
 const MAX_ENLARGEMENT = 1.15;
 const COVER_SCENE_COUNT = 3;
 
-function createGroup(job: ScreenshotJob, placed: PlacedTemplate, measureText: MeasureText): OutputGroup {
+function createGroup(job: ScreenshotJob, destination: TemplateDestination, measureText: MeasureText): OutputGroup {
   const { screenshots } = job;
   const filenames = screenshots.map(
     ({ source }, index) =>
       `${formatSequenceNumber(index, screenshots.length)}-${createSlug(removeExtension(source.displayName), 'screenshot')}.png`,
   );
-  const destinations = listRowDestinations(job, placed);
-  const outputs = destinations.flatMap(({ size, directory, filenamePrefix }) => {
-    const scenes = createScreenshotScenes(job, getPixelSize(size), placed.template.platform, measureText);
+  const rowDestinations = listRowDestinations(job, destination);
+  const outputs = rowDestinations.flatMap(({ size, directory, filenamePrefix }) => {
+    const scenes = createScreenshotScenes(job, getPixelSize(size), destination.template.platform, measureText);
     return zipWith(scenes, filenames, (scene, filename): PngOutput => ({
       type: 'png',
       path: joinPath(directory, `${filenamePrefix}${filename}`),
@@ -41,13 +45,11 @@ function createGroup(job: ScreenshotJob, placed: PlacedTemplate, measureText: Me
       scene,
     }));
   });
-  const fastlaneDirectory = destinations.find(({ directory }) =>
-    directory.startsWith(`${FASTLANE_DIRECTORY}/`),
-  )?.directory;
+  const fastlaneDirectory = isForFastlane(job, destination) ? rowDestinations[0]?.directory : undefined;
   return {
-    ...describeTemplateGroup(placed),
-    location: `${fastlaneDirectory ?? placed.directory}/`,
-    instructions: getScreenshotInstructions(job, placed),
+    ...describeTemplateGroup(destination),
+    location: `${fastlaneDirectory ?? destination.directory}/`,
+    instructions: getScreenshotInstructions(job, destination),
     outputs,
   };
 }
@@ -64,7 +66,7 @@ function listChecks(
     checkRequiredClasses(templates),
     checkCount(job.screenshots.length, templates),
     checkPlaySizes(templates),
-    checkAlpha(outputs),
+    checkOpaque(outputs, 'screenshots'),
     showsCaptions(job) ? checkGlyphs(captionBlocks, measureText) : null,
     checkCaptions(job),
     checkCropping(job, templates),
@@ -86,8 +88,8 @@ export function createScreenshotPlan(
   const blockedReason = validateFileCount(screenshotCount * sumBy(templates, (template) => template.sizes.length));
   if (blockedReason) return { plan: null, blockedReason };
 
-  const groups = assignDirectories(templates, [FASTLANE_DIRECTORY]).map((placed) =>
-    createGroup(job, placed, measureText),
+  const groups = assignDirectories(templates, [FASTLANE_DIRECTORY]).map((destination) =>
+    createGroup(job, destination, measureText),
   );
   const outputs = listPngOutputs(groups);
   const checks = listChecks(job, templates, outputs, measureText);

@@ -13,7 +13,7 @@ interface SourcePromptProps {
   request: ImportRequest;
   illustration: ReactNode;
   hint: string;
-  /** Height of the panel. A short one has no room for the illustration. */
+  /** Height of the panel. Below `MIN_ILLUSTRATED_HEIGHT_PT`, the illustration is omitted. */
   height?: number;
 }
 

@@ -22,7 +22,7 @@ export interface ImportRequest {
   /** Returns the reason to refuse the whole selection before any file is read, or null. */
   validateSelection?: (filenames: string[]) => string | null;
   validateSize?: ValidateSize;
-  onImport: (sources: [SourceImage, ...SourceImage[]], origin: SourceOrigin) => void;
+  onImport: (sources: [SourceImage, ...SourceImage[]]) => void;
   /** Adds "Remove image" to the sheet. */
   onRemove?: () => void;
 }
@@ -73,8 +73,11 @@ export function useSourceImporter(): SourceImporter {
         onProgress: (fileIndex) =>
           setBatchLabel(files.length > 1 ? `Importing ${fileIndex + 1} of ${files.length}` : null),
       });
-      const [firstSource, ...otherSources] = result.sources;
-      if (firstSource) request.onImport([firstSource, ...otherSources], origin);
+      const [firstSource, ...otherSources] = result.sources.map((source) => ({
+        ...source,
+        isSample: origin === 'sample',
+      }));
+      if (firstSource) request.onImport([firstSource, ...otherSources]);
       if (result.errorMessage) throw new UserFacingError(result.errorMessage);
     } catch (error) {
       playHaptic('blocked');

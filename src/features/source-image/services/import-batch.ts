@@ -7,12 +7,12 @@ import { yieldToEventLoop } from '@/utils/yield-to-event-loop';
 import type { SourceImage } from '../source-image';
 import { importSourceImage, type ValidateSize } from './import-source-image';
 
-export interface BatchOptions {
+interface BatchOptions {
   validateSize?: ValidateSize;
   onProgress: (fileIndex: number) => void;
 }
 
-export interface BatchResult {
+interface BatchResult {
   sources: SourceImage[];
   /** Names the refused files and the causes; null when every file was imported. */
   errorMessage: string | null;

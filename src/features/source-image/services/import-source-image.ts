@@ -33,20 +33,30 @@ async function transcodeFile(file: ImageFile, { fileStore, transcodeToPng }: Imp
   }
 }
 
-function inspectFile(file: ImageFile, { imageRenderer }: ImportServices): [ImageFile, ImageInspection | null] {
-  const isUpright = file.pendingOrientation < 2;
-  const uprightFile = isUpright
-    ? file
-    : { ...file, bytes: imageRenderer.orientPng(file.bytes, file.pendingOrientation), hasColorProfile: false };
-  return [uprightFile, imageRenderer.inspectImage(uprightFile.bytes, uprightFile.hasColorProfile)];
+/** A file in a form that Skia decodes upright, and its measurements. */
+interface InspectedFile extends ImageInspection {
+  file: ImageFile;
 }
 
-/** Returns the file in a form that Skia decodes upright, and its measurements. */
-async function decodeFile(pickedFile: ImageFile, services: ImportServices): Promise<[ImageFile, ImageInspection]> {
-  let [file, inspection] = inspectFile(pickedFile, services);
-  if (!inspection) [file, inspection] = inspectFile(readImageFile(await transcodeFile(file, services)), services);
-  if (!inspection) throw new UserFacingError('This image is damaged. Save or download it again.');
-  return [file, inspection];
+function orientFile(file: ImageFile, { imageRenderer }: ImportServices): ImageFile {
+  if (file.pendingOrientation < 2) return file;
+  return { ...file, bytes: imageRenderer.orientPng(file.bytes, file.pendingOrientation), hasColorProfile: false };
+}
+
+function inspectFile(storedFile: ImageFile, services: ImportServices): InspectedFile | null {
+  const file = orientFile(storedFile, services);
+  const inspection = services.imageRenderer.inspectImage(file.bytes, file.hasColorProfile);
+  return inspection && { ...inspection, file };
+}
+
+async function decodeFile(file: ImageFile, services: ImportServices): Promise<InspectedFile> {
+  const inspectedFile = inspectFile(file, services);
+  if (inspectedFile) return inspectedFile;
+
+  const pngFile = readImageFile(await transcodeFile(file, services));
+  const inspectedPngFile = inspectFile(pngFile, services);
+  if (!inspectedPngFile) throw new UserFacingError('This image is damaged. Save or download it again.');
+  return inspectedPngFile;
 }
 
 async function storeFiles(files: [string, Uint8Array][], { fileStore }: ImportServices): Promise<void> {
@@ -67,7 +77,7 @@ export async function importSourceImage(
     throw new UserFacingError('This file is too large. Pick one under 100 MB.');
 
   const pickedFile = readImageFile(await picked.readBytes());
-  const [file, { width, height, previewPng, sample }] = await decodeFile(pickedFile, services);
+  const { file, width, height, previewPng, sample } = await decodeFile(pickedFile, services);
   const refusal = validateSize?.({ width, height });
   if (refusal) throw new UserFacingError(refusal);
 

@@ -1,3 +1,4 @@
+import { LUMA_WEIGHTS } from '@/rendering/color-matrices';
 import { getCenter, type Rect, type Size, uniteRects } from '@/rendering/geometry';
 import type { Bitmap } from '@/rendering/image-renderer';
 
@@ -7,6 +8,9 @@ import { type Border, getColorDistance, getPercentile, readRgb } from './sample-
 /** A pixel's strength is its alpha, or for a logo on a color its distance from that color. Both run from 0 to 255. */
 const MIN_VISIBLE_STRENGTH = { transparentLogo: 4, logoOnColor: 20, fullBleed: 0 };
 const MIN_TRANSPARENT_SHARE = 0.02;
+/** A finished icon with rounded corners reaches the border along its straight edges, and is not a logo. */
+const MAX_CORNER_AREA_SHARE = 0.1;
+const MIN_STRAIGHT_BORDER_SHARE = 0.2;
 const MIN_FLAT_BORDER_SHARE = 0.9;
 /** Above this share of the area, the flat border is a frame around an illustration. */
 const MAX_LOGO_AREA_SHARE = 0.82;
@@ -33,7 +37,9 @@ function getShareFrom(strengths: Uint8Array, minStrength: number): number {
 
 function classifyArtwork(sample: Bitmap, border: Border): { kind: Artwork['kind']; strengths: Uint8Array } {
   const alphas = getStrengths(sample, 'transparentLogo', border);
-  if (getShareFrom(alphas, 128) <= 1 - MIN_TRANSPARENT_SHARE) {
+  const transparentShare = 1 - getShareFrom(alphas, 128);
+  const isPreRounded = transparentShare <= MAX_CORNER_AREA_SHARE && border.opaqueShare >= MIN_STRAIGHT_BORDER_SHARE;
+  if (transparentShare >= MIN_TRANSPARENT_SHARE && !isPreRounded) {
     const isBlank = getShareFrom(alphas, MIN_VISIBLE_STRENGTH.transparentLogo) === 0;
     return { kind: isBlank ? 'fullBleed' : 'transparentLogo', strengths: alphas };
   }
@@ -89,7 +95,7 @@ function sampleLumas(
   for (let index = 0; index < strengths.length; index += 3) {
     if (!isSolid(index)) continue;
     const [r, g, b] = readRgb(pixels, index * 4);
-    const luma = Math.round(0.299 * r + 0.587 * g + 0.114 * b);
+    const luma = Math.round(LUMA_WEIGHTS[0] * r + LUMA_WEIGHTS[1] * g + LUMA_WEIGHTS[2] * b);
     if (!isInside(index, OUTLINE_WIDTH_PX)) {
       outline.push(luma);
     } else {

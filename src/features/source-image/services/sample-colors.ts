@@ -2,7 +2,7 @@ import { colord } from 'colord';
 
 import type { Bitmap } from '@/rendering/image-renderer';
 
-export type Rgb = [number, number, number];
+type Rgb = [number, number, number];
 
 const OPAQUE_ALPHA = 250;
 /** Largest channel difference between pixels of a flat color, which allows for JPEG noise. */

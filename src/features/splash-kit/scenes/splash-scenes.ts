@@ -8,13 +8,13 @@ import {
   createSquare,
   fitSize,
   getLongSide,
+  limitSize,
   getShortSide,
   type Size,
 } from '@/rendering/geometry';
 import type { PngRequest } from '@/rendering/image-renderer';
 import { createFillLayer, createOvalShape, createScene } from '@/rendering/layers';
 import type { Layer, Scene, Shape } from '@/rendering/scene';
-import { limitSize } from '@/rendering/scene-images';
 
 import type { SplashDesign } from '../splash-job';
 import { cutsSafeArea, getDisplaySize, getVisibleRatio, SAFE_AREA_RATIO } from './safe-area';

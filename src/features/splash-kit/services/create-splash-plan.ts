@@ -2,7 +2,8 @@ import type { OutputGroup, PngOutput } from '@/features/export/export-plan';
 import { createKitPlan, describeTemplateGroup } from '@/features/export/kit-plan';
 import { checkColorMode, checkEnlargement } from '@/features/export/plan-checks';
 import type { PlanResult } from '@/features/kit-editor/kit';
-import { assignDirectories, resolveTemplates } from '@/features/templates/services/template-selection';
+import { assignDirectories } from '@/features/templates/services/template-directories';
+import { resolveTemplates } from '@/features/templates/services/template-selection';
 import { getSizePath, type Template } from '@/features/templates/template';
 import { joinPath } from '@/formats/file-names';
 import { createSquare } from '@/rendering/geometry';
@@ -17,11 +18,11 @@ import { getSplashInstructions } from './splash-instructions';
 const COVER_SCALE = 1.6;
 
 export function createSplashPlan(job: SplashJob, allTemplates: Template[]): PlanResult {
-  const [placed] = assignDirectories(resolveTemplates([job.templateId], allTemplates));
-  if (!placed) return { plan: null, blockedReason: 'Choose a template to export.' };
+  const [destination] = assignDirectories(resolveTemplates([job.templateId], allTemplates));
+  if (!destination) return { plan: null, blockedReason: 'Choose a template to export.' };
   if (!job.source) return { plan: null };
 
-  const { template, directory } = placed;
+  const { template, directory } = destination;
   const design = { ...job, source: job.source };
   const images = template.sizes.map((size): PngOutput => ({
     type: 'png',
@@ -29,11 +30,11 @@ export function createSplashPlan(job: SplashJob, allTemplates: Template[]): Plan
     ...createSplashImage(design, size),
   }));
   const group: OutputGroup = {
-    ...describeTemplateGroup(placed),
+    ...describeTemplateGroup(destination),
     location: directory ? `${directory}/` : STORYBOARD_FILENAME,
-    instructions: getSplashInstructions(placed),
+    instructions: getSplashInstructions(destination),
     omitsContentsJson: !template.builtIn,
-    outputs: [...images, ...createSplashFormatOutputs(design, placed)],
+    outputs: [...images, ...createSplashFormatOutputs(design, destination)],
   };
   const checks = [
     checkSafeArea(design, template),

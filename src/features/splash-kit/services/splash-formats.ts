@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { createTextOutput, type TextOutput } from '@/features/export/export-plan';
-import type { PlacedTemplate } from '@/features/templates/services/template-selection';
+import type { TemplateDestination } from '@/features/templates/services/template-directories';
 import { hasFormat, type SizeSpec } from '@/features/templates/template';
 import { createSplashThemeXml } from '@/formats/android-resources';
 import { type CatalogImage, CONTENTS_FILENAME, createColorSetJson, createImagesJson } from '@/formats/contents-json';
@@ -38,7 +38,10 @@ function createLaunchScreenOutputs(design: SplashDesign, size: SizeSpec): TextOu
   ];
 }
 
-export function createSplashFormatOutputs(design: SplashDesign, { template, directory }: PlacedTemplate): TextOutput[] {
+export function createSplashFormatOutputs(
+  design: SplashDesign,
+  { template, directory }: TemplateDestination,
+): TextOutput[] {
   if (hasFormat(template, 'splashTheme')) {
     return [createTextOutput(directory, 'res/values/splash_theme.xml', createSplashThemeXml(design.backgroundColor))];
   }

@@ -4,11 +4,11 @@ import {
   createCopyInstructions,
   createXcodeInstructions,
 } from '@/features/export/instructions';
-import type { PlacedTemplate } from '@/features/templates/services/template-selection';
+import type { TemplateDestination } from '@/features/templates/services/template-directories';
 import { hasFormat } from '@/features/templates/template';
 import { LAUNCH_COLOR_NAME, LAUNCH_IMAGE_NAME } from '@/formats/launch-storyboard';
 
-export function getSplashInstructions({ template, directory }: PlacedTemplate): Instructions {
+export function getSplashInstructions({ template, directory }: TemplateDestination): Instructions {
   if (hasFormat(template, 'iosLaunch')) {
     return createXcodeInstructions(
       `Drag \`${LAUNCH_IMAGE_NAME}.imageset\` and \`${LAUNCH_COLOR_NAME}.colorset\` into \`Assets.xcassets\`.`,

@@ -3,31 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { PromptSheet } from '@/components/ui/prompt-sheet';
-import { showToast } from '@/components/ui/toast';
-import { createSlug } from '@/formats/file-names';
 import { useExclusiveAction } from '@/hooks/use-exclusive-action';
-import type { AppServices } from '@/services/app-services';
-import { createExportDirectoryPath } from '@/services/export-directories';
-import type { StorePath } from '@/services/file-store';
 import { useServices } from '@/services/services-context';
 import { formatCount, quoteText } from '@/utils/format-text';
 
+import { shareTemplate } from '../services/share-template';
 import { cloneTemplate } from '../services/template-edits';
-import { serializeTemplate } from '../services/template-file';
 import { deleteTemplate, editTemplate } from '../stores/template-store';
 import { type Template, templateNameSchema } from '../template';
 import { useAddTemplate } from './use-add-template';
-
-async function shareTemplate(template: Template, { fileStore, shareSheet }: AppServices): Promise<void> {
-  const path: StorePath = `${createExportDirectoryPath()}/${createSlug(template.name, 'template')}.json`;
-  try {
-    await fileStore.writeFile(path, serializeTemplate(template));
-    if (await shareSheet.isAvailable()) await shareSheet.shareFile(path, { fileType: 'json' });
-    else showToast(`Sharing isn’t available. The file is at ${fileStore.getUri(path)}`);
-  } catch {
-    showToast('The template couldn’t be shared. Try again.');
-  }
-}
 
 /** Returns a function that opens a template's actions, and the sheet that is open for them. */
 export function useTemplateMenu(): { openMenu: (template: Template) => void; sheet: ReactElement | null } {

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 
 import { createPersistedStore } from '@/services/storage/persisted-store';
+import { removeItem } from '@/utils/lists';
 
 import { BUILT_IN_TEMPLATES } from '../built-in-templates';
 import { type Template, templateSchema } from '../template';
@@ -39,5 +40,5 @@ export function editTemplate(templateId: string, edit: (template: Template) => T
 }
 
 export function deleteTemplate(templateId: string): void {
-  update({ templates: useCustomTemplates.getState().templates.filter((template) => template.id !== templateId) });
+  update({ templates: removeItem(useCustomTemplates.getState().templates, templateId) });
 }

@@ -14,7 +14,7 @@ import type { Scene } from '@/rendering/scene';
 import { useServices } from '@/services/services-context';
 
 import { createSpecimenScene } from '../scenes/text-scenes';
-import { DEFAULT_TEXT_STYLE, type TextStyle } from '../text-job';
+import { DEFAULT_TEXT_STYLE, LENGTH_RANGES, type TextStyle } from '../text-job';
 import { TEXT_PRESETS } from '../text-presets';
 import { updateTextDraft, updateTextJob, useLiveTextJob, useTextJob } from '../text-store';
 
@@ -23,17 +23,17 @@ const FILL_PALETTE = ['#FFE98A', '#FF8A3D', '#FF4D6D', '#6FD3FF'];
 const STROKE_PALETTE = ['#45177A', '#123A8C', '#6B4308', '#FF2FB3'];
 const SHADOW_PALETTE = ['#24094A', '#FF2FB3', '#2BB8FF'];
 
-type LengthKey = 'fontSize' | 'strokeWidth' | 'shadowBlur' | 'shadowDx' | 'shadowDy';
+type LengthKey = keyof typeof LENGTH_RANGES;
 
-function createField(key: LengthKey, label: string, min: number, max: number): SliderField<LengthKey> {
-  return { key, label, min, max, defaultValue: DEFAULT_TEXT_STYLE[key], fractionDigits: 0 };
+function createField(key: LengthKey, label: string): SliderField<LengthKey> {
+  return { key, label, ...LENGTH_RANGES[key], defaultValue: DEFAULT_TEXT_STYLE[key], fractionDigits: 0 };
 }
 
-const FONT_SIZE_FIELD = createField('fontSize', 'Font size', 8, 512);
-const STROKE_FIELD = createField('strokeWidth', 'Stroke width', 0, 64);
-const BLUR_FIELD = createField('shadowBlur', 'Blur', 0, 100);
-const DX_FIELD = createField('shadowDx', 'Offset X', -100, 100);
-const DY_FIELD = createField('shadowDy', 'Offset Y', -100, 100);
+const FONT_SIZE_FIELD = createField('fontSize', 'Font size');
+const STROKE_FIELD = createField('strokeWidth', 'Stroke width');
+const BLUR_FIELD = createField('shadowBlur', 'Blur');
+const DX_FIELD = createField('shadowDx', 'Offset X');
+const DY_FIELD = createField('shadowDy', 'Offset Y');
 
 function createPresetThumbnail(style: TextStyle, measureText: MeasureText): Scene {
   const specimen = createSpecimenScene('Go!', style, measureText);

@@ -49,7 +49,8 @@ export function TextPreview({
     const editedIndex = lines.findIndex((line, index) => line !== page.lines[index]);
     setPage({ lines, index: editedIndex === -1 ? Math.max(0, Math.min(page.index, lines.length - 1)) : editedIndex });
   }
-  const turnPage = (step: number): void => setPage({ lines, index: (page.index + step + lines.length) % lines.length });
+  const stepLineIndex = (step: number): void =>
+    setPage({ lines, index: (page.index + step + lines.length) % lines.length });
 
   return (
     <>
@@ -63,13 +64,13 @@ export function TextPreview({
       />
       <View className="absolute inset-x-0 bottom-0 h-touch flex-row items-center justify-center">
         {lines.length > 1 && (
-          <IconButton icon="chevron-back" label="Previous line" variant="plain" onPress={() => turnPage(-1)} />
+          <IconButton icon="chevron-back" label="Previous line" variant="plain" onPress={() => stepLineIndex(-1)} />
         )}
         <Text variant="captionLabel" tone="secondary" isTabular>
           {lines.length === 0 ? 'Type a line below to export' : `${page.index + 1} of ${lines.length}`}
         </Text>
         {lines.length > 1 && (
-          <IconButton icon="chevron-forward" label="Next line" variant="plain" onPress={() => turnPage(1)} />
+          <IconButton icon="chevron-forward" label="Next line" variant="plain" onPress={() => stepLineIndex(1)} />
         )}
       </View>
     </>

@@ -1,30 +1,25 @@
 import type { OutputGroup, PngOutput } from '@/features/export/export-plan';
 import { createCopyInstructions } from '@/features/export/instructions';
 import { createKitPlan, describeTemplateGroup } from '@/features/export/kit-plan';
-import { checkGlyphs, type CheckResult } from '@/features/export/plan-checks';
+import { checkGlyphs } from '@/features/export/plan-checks';
 import { validateFileCount } from '@/features/export/services/export-limits';
 import type { PlanResult } from '@/features/kit-editor/kit';
-import {
-  assignDirectories,
-  assignRowDirectories,
-  resolveTemplates,
-} from '@/features/templates/services/template-selection';
+import { assignDirectories, assignRowDirectories } from '@/features/templates/services/template-directories';
+import { resolveTemplates } from '@/features/templates/services/template-selection';
 import { getPixelSize, type Template } from '@/features/templates/template';
 import { createSlug, formatSequenceNumber, joinPath } from '@/formats/file-names';
-import type { Size } from '@/rendering/geometry';
 import type { MeasureText } from '@/rendering/image-renderer';
-import { formatList, quoteText } from '@/utils/format-text';
 
 import {
   createLayoutBlock,
   createLineScene,
   createSpecimenScene,
-  getLineScale,
   getTightSize,
   type StyledLine,
   styleLine,
 } from '../scenes/text-scenes';
 import type { TextJob } from '../text-job';
+import { checkFit } from './text-checks';
 import { listLines, validateLines } from './text-lines';
 
 interface Entry {
@@ -33,24 +28,11 @@ interface Entry {
   line: StyledLine;
 }
 
-function checkFit(entries: Entry[], sizes: Size[]): CheckResult {
-  const code = 'scaledDown';
-  const names = entries
-    .filter(({ line }) => sizes.some((size) => getLineScale(line, size) < 1))
-    .map(({ text }) => quoteText(text));
-  if (names.length === 0) return { code, status: 'pass', message: 'Every line fits at its full size' };
-  return {
-    code,
-    status: 'notice',
-    message: `${formatList(names)} ${names.length > 1 ? 'are' : 'is'} scaled down to fit.`,
-  };
-}
-
 export function createTextPlan(job: TextJob, allTemplates: Template[], measureText: MeasureText): PlanResult {
-  const [placed] = assignDirectories(resolveTemplates([job.templateId], allTemplates));
-  if (!placed) return { plan: null, blockedReason: 'Choose a template to export.' };
+  const [destination] = assignDirectories(resolveTemplates([job.templateId], allTemplates));
+  if (!destination) return { plan: null, blockedReason: 'Choose a template to export.' };
 
-  const { sizes } = placed.template;
+  const { sizes } = destination.template;
   const texts = listLines(job.text);
   const [firstText] = texts;
   if (firstText === undefined) return { plan: null };
@@ -63,7 +45,7 @@ export function createTextPlan(job: TextJob, allTemplates: Template[], measureTe
     line: styleLine(text, job, measureText),
   }));
   const { cropToOpaque } = job;
-  const outputs = assignRowDirectories(placed).flatMap(({ size, directory }) =>
+  const outputs = assignRowDirectories(destination).flatMap(({ size, directory }) =>
     entries.map(({ filename, line }): PngOutput => {
       // A cropped line is drawn on a surface of its own size, which has fewer pixels to blur and scan.
       const sceneSize = cropToOpaque ? getTightSize(line, getPixelSize(size)) : getPixelSize(size);
@@ -78,8 +60,8 @@ export function createTextPlan(job: TextJob, allTemplates: Template[], measureTe
   );
 
   const group: OutputGroup = {
-    ...describeTemplateGroup(placed),
-    instructions: createCopyInstructions(placed.directory),
+    ...describeTemplateGroup(destination),
+    instructions: createCopyInstructions(destination.directory),
     outputs,
   };
   const checks = [

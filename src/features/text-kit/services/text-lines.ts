@@ -1,3 +1,4 @@
+import { quoteText } from '@/utils/format-text';
 import { normalizeLine } from '@/utils/normalize-line';
 
 const MAX_LINE_COUNT = 500;
@@ -14,10 +15,10 @@ export function listLines(text: string): string[] {
 /** Returns the limit that `lines` exceed, in the user's words, or null. */
 export function validateLines(lines: string[]): string | null {
   if (lines.length > MAX_LINE_COUNT) return `You have ${lines.length} lines, and the limit is ${MAX_LINE_COUNT}.`;
-  const longLineIndex = lines.findIndex((line) => [...line].length > MAX_LINE_LENGTH);
-  return longLineIndex === -1
+  const longLine = lines.find((line) => [...line].length > MAX_LINE_LENGTH);
+  return longLine === undefined
     ? null
-    : `Line ${longLineIndex + 1} is too long. The limit is ${MAX_LINE_LENGTH} characters.`;
+    : `${quoteText(longLine)} is too long. The limit is ${MAX_LINE_LENGTH} characters.`;
 }
 
 /** Returns the line at `index`, cut to the limit, or a placeholder when there is none. */

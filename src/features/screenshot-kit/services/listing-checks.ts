@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 
-import type { PngOutput } from '@/features/export/export-plan';
 import type { CheckResult } from '@/features/export/plan-checks';
 import { getPixelSize, hasPlatform, type Platform, type Template } from '@/features/templates/template';
 import { getLongSide, getShortSide, type Size } from '@/rendering/geometry';
@@ -93,10 +92,4 @@ export function checkPlaySizes(templates: Template[]): CheckResult {
     status: 'warning',
     message: `Google Play rejects ${formatList(rejectedSizes)}. Sides must be 320 to 3840 px, in a ratio of at most 2:1.`,
   };
-}
-
-export function checkAlpha(outputs: PngOutput[]): CheckResult {
-  return outputs.some((output) => output.hasAlpha)
-    ? null
-    : { code: 'alpha', status: 'pass', message: 'No alpha channel in any screenshot' };
 }

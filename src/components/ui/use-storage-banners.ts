@@ -1,9 +1,10 @@
-import type { BannerContent } from '@/components/ui/banner';
 import {
   removeStorageNotices,
   type StorageNotice,
   useStorageNoticeStore,
 } from '@/services/storage/storage-notice-store';
+
+import type { BannerContent } from './banner';
 
 function createBanner({ key, label, fault, retry }: StorageNotice): BannerContent {
   const action = { label: 'Try again', onPress: retry };

@@ -1,5 +1,5 @@
 /** Keyed by App Store Connect's locale name. Google Play names several of them differently. */
-export const STORE_LOCALES: Record<string, { name: string; playLocale: string }> = {
+export const LISTING_LOCALES: Record<string, { name: string; playLocale: string }> = {
   'en-US': { name: 'English (U.S.)', playLocale: 'en-US' },
   'en-GB': { name: 'English (U.K.)', playLocale: 'en-GB' },
   'en-AU': { name: 'English (Australia)', playLocale: 'en-AU' },
