@@ -11,17 +11,19 @@ export interface ImageDraw {
   size: Size;
   /** Scene pixels per source pixel on the more enlarged axis. */
   scale: number;
+  isRotated: boolean;
 }
 
-export function listImageDraws(layers: Layer[], parentScale = 1): ImageDraw[] {
+export function listImageDraws(layers: Layer[], parentScale = 1, isRotated = false): ImageDraw[] {
   const draws: ImageDraw[] = [];
   for (const layer of layers) {
     if (layer.type === 'group') {
-      draws.push(...listImageDraws(layer.layers, parentScale * (layer.transform?.scale ?? 1)));
+      const { scale = 1, rotationDeg = 0 } = layer.transform ?? {};
+      draws.push(...listImageDraws(layer.layers, parentScale * scale, isRotated || rotationDeg !== 0));
     } else if (layer.type === 'image') {
       const { image } = layer;
       const size = scaleSize(layer.rect, parentScale);
-      draws.push({ image, size, scale: Math.max(size.width / image.width, size.height / image.height) });
+      draws.push({ image, size, isRotated, scale: Math.max(size.width / image.width, size.height / image.height) });
     }
   }
   return draws;

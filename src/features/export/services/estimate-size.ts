@@ -12,24 +12,32 @@ const ZIP_ENTRY_BYTE_COUNT = 120;
 const PNG_HEADER_BYTE_COUNT = 200;
 const FLAT_BYTES_PER_PIXEL = 0.02;
 const GRADIENT_BYTES_PER_PIXEL = 0.15;
-const TEXT_BYTES_PER_EM_PIXEL = 45;
+const TEXT_BYTES_PER_EM_PIXEL = 24;
+/** A shadow of this sigma or more doubles the size of what casts it. */
+const SOFT_SHADOW_SIGMA_PX = 12;
+/** Rotation defeats the PNG row filters. */
+const ROTATION_BYTES_PER_PIXEL = 0.2;
 const RESAMPLING_FACTOR = 1.6;
-/** A PNG's size grows more slowly than its pixel count, because a small image has more detail in each pixel. */
-const REDUCTION_EXPONENT = 0.65;
-const ENLARGEMENT_EXPONENT = 0.85;
+/** A PNG's size grows more slowly than its pixel count. A photo above its preview's size gains detail faster. */
+const AREA_EXPONENT = 0.65;
+const PHOTO_AREA_EXPONENT = 0.85;
+const MIN_PHOTO_BYTES_PER_PIXEL = 0.5;
 
 function getArea({ width, height }: Size): number {
   return width * height;
 }
 
 /** Extrapolates from the PNG size of the source's preview copy. */
-function estimateImageByteCount({ image, size }: ImageDraw, sceneArea: number): number {
+function estimateImageByteCount({ image, size, isRotated }: ImageDraw, sceneArea: number): number {
   const drawnArea = getArea(size);
-  const areaRatio = drawnArea / getArea(getPreviewSize(image));
-  const exponent = areaRatio < 1 ? REDUCTION_EXPONENT : ENLARGEMENT_EXPONENT;
+  const previewArea = getArea(getPreviewSize(image));
+  const areaRatio = drawnArea / previewArea;
+  const isPhoto = image.previewByteCount / previewArea >= MIN_PHOTO_BYTES_PER_PIXEL;
+  const exponent = isPhoto && areaRatio > 1 ? PHOTO_AREA_EXPONENT : AREA_EXPONENT;
+  const rotationByteCount = isRotated ? ROTATION_BYTES_PER_PIXEL * Math.min(drawnArea, sceneArea) : 0;
   // A crop keeps the center, which usually has more than its share of the detail.
   const visibleShare = Math.min(1, sceneArea / drawnArea) ** 0.5;
-  return RESAMPLING_FACTOR * image.previewByteCount * areaRatio ** exponent * visibleShare;
+  return RESAMPLING_FACTOR * image.previewByteCount * areaRatio ** exponent * visibleShare + rotationByteCount;
 }
 
 function estimateVectorByteCount(layer: Layer, scale: number): number {
@@ -40,8 +48,11 @@ function estimateVectorByteCount(layer: Layer, scale: number): number {
       return typeof layer.paint === 'string' ? 0 : getArea(layer.shape.rect) * scale ** 2 * GRADIENT_BYTES_PER_PIXEL;
     case 'text':
       return layer.text.length * layer.fontSize * scale * TEXT_BYTES_PER_EM_PIXEL;
-    case 'group':
-      return sumBy(layer.layers, (child) => estimateVectorByteCount(child, scale * (layer.transform?.scale ?? 1)));
+    case 'group': {
+      const shadowFactor = 1 + Math.min(1, (layer.shadow?.sigma ?? 0) / SOFT_SHADOW_SIGMA_PX);
+      const childScale = scale * (layer.transform?.scale ?? 1);
+      return shadowFactor * sumBy(layer.layers, (child) => estimateVectorByteCount(child, childScale));
+    }
   }
 }
 

@@ -11,6 +11,7 @@ const FIT_STEPS = [
 ];
 const MIN_SCALE = 0.5;
 const WRAP_WIDTH_SHARE = 0.84;
+const BALANCED_WIDTH_SHARES = [0.5, 0.61, 0.72];
 
 export interface Caption {
   text: string;
@@ -23,11 +24,28 @@ export interface CaptionLayout extends Pick<TextBlock, 'fontId' | 'fontSize'> {
   lineCountByWidth: Record<number, number>;
 }
 
-export function createCaptionBlock(
+function createCaptionBlock(
   { text, outputSize }: Caption,
   { fontId, fontSize }: Pick<TextBlock, 'fontId' | 'fontSize'>,
 ): TextBlock {
   return { text, fontId, fontSize, wrapWidth: WRAP_WIDTH_SHARE * outputSize.width };
+}
+
+/** Wraps at the narrowest width that adds no line, so that the last line is not a single word. */
+export function createBalancedBlock(caption: Caption, layout: CaptionLayout, measureText: MeasureText): TextBlock {
+  const block = createCaptionBlock(caption, layout);
+  const { lineCount, longestWordWidth } = measureText(block);
+  if (lineCount < 2) return block;
+
+  const narrowerBlocks = BALANCED_WIDTH_SHARES.map((share) => ({
+    ...block,
+    wrapWidth: share * caption.outputSize.width,
+  }));
+  return (
+    narrowerBlocks.find(
+      (candidate) => candidate.wrapWidth > longestWordWidth && measureText(candidate).lineCount === lineCount,
+    ) ?? block
+  );
 }
 
 /** `classSize` is the device class in either orientation. */
@@ -37,7 +55,7 @@ export function fitCaptions(
   fontId: TextBlock['fontId'],
   measureText: MeasureText,
 ): CaptionLayout {
-  const fullFontSize = Math.min(0.088 * getShortSide(classSize), 0.046 * getLongSide(classSize));
+  const fullFontSize = Math.min(0.088 * getShortSide(classSize), 0.052 * getLongSide(classSize));
   const writtenCaptions = captions.filter((caption) => caption.text !== '');
   const measureCaption = (caption: Caption, scale: number): TextMetrics =>
     measureText(createCaptionBlock(caption, { fontId, fontSize: scale * fullFontSize }));

@@ -7,7 +7,7 @@ import { createFillLayer, createScene, createVerticalPaint } from '@/rendering/l
 import { type Layer, LINE_HEIGHT_RATIO, type Scene } from '@/rendering/scene';
 
 import { type Screenshot, type ScreenshotJob, showsCaptions } from '../screenshot-job';
-import { type CaptionLayout, createCaptionBlock, fitCaptions } from './caption-layout';
+import { type CaptionLayout, createBalancedBlock, fitCaptions } from './caption-layout';
 import { createDeviceLayers } from './device-frame';
 
 /** Mac and Apple Watch accept one orientation, and a custom size is taken as the user entered it. */
@@ -36,6 +36,7 @@ function createFramedLayers(
   { source, caption }: Screenshot,
   size: Size,
   layout: CaptionLayout,
+  measureText: MeasureText,
 ): Layer[] {
   const frame = createRect(size);
   const content = insetRect(frame, MARGIN_SHARE * getShortSide(size));
@@ -53,7 +54,7 @@ function createFramedLayers(
   const captionTop = isAbove ? content.y : content.y + deviceArea.height + 0.4 * layout.fontSize;
   const anchor = { x: size.width / 2, y: captionTop + FIRST_BASELINE_EM * layout.fontSize };
   const text: Layer = {
-    ...createCaptionBlock({ text: caption, outputSize: size }, layout),
+    ...createBalancedBlock({ text: caption, outputSize: size }, layout, measureText),
     type: 'text',
     anchor,
     paint: job.captionColor,
@@ -79,7 +80,7 @@ export function createScreenshotScenes(
       outputSize,
       job.layout === 'plain'
         ? createResizedLayers(job, screenshot.source, outputSize)
-        : createFramedLayers(job, screenshot, outputSize, layout),
+        : createFramedLayers(job, screenshot, outputSize, layout, measureText),
     ),
   );
 }
