@@ -4,10 +4,10 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
-import { TextInput } from 'react-native';
 
-// The bottom sheet calls currentlyFocusedInput, which react-native-web has only under its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+import { matchPhoneBehavior } from './match-phone-behavior';
+
+matchPhoneBehavior();
 
 void LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri }).then(() => {
   // Skia reads CanvasKit when it is imported, and Metro does not serve a dynamic import() from outside this project.

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ToastHost } from '@/components/ui/toast';
 import { ExportScreen } from '@/features/export/export-screen';
 import { HelpScreen } from '@/features/help/help-screen';
 import { HomeScreen } from '@/features/home/home-screen';
@@ -42,6 +43,7 @@ export function AppNavigator(): ReactElement {
           <Stack.Screen name="TemplateDetail" component={TemplateDetailScreen} />
           <Stack.Screen name="Help" component={HelpScreen} />
         </Stack.Navigator>
+        <ToastHost />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

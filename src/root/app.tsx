@@ -3,7 +3,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components/ui/toast';
 import type { AppServices } from '@/services/app-services';
 import { ServicesContext } from '@/services/services-context';
 import { ThemeProvider } from '@/theme/theme-provider';
@@ -22,7 +21,6 @@ export function App({ services }: { services: AppServices }): ReactElement {
               <ErrorBoundary>
                 <StartupGate>
                   <AppNavigator />
-                  <ToastHost />
                 </StartupGate>
               </ErrorBoundary>
             </ThemeProvider>

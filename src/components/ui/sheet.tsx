@@ -100,13 +100,19 @@ export function Sheet({
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={hasUnsavedChanges ? BlockingBackdrop : ClosingBackdrop}
       style={{ marginHorizontal: isWide ? (width - LAYOUT.sheetWidth) / 2 : 0 }}
-      backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: RADII.panel, ...CONTINUOUS_CORNERS }}
+      backgroundStyle={{
+        backgroundColor: colors.sheet,
+        borderRadius: 0,
+        borderTopLeftRadius: RADII.panel,
+        borderTopRightRadius: RADII.panel,
+        ...CONTINUOUS_CORNERS,
+      }}
       handleStyle={{ paddingTop: 8, paddingBottom: 6 }}
       handleIndicatorStyle={{ backgroundColor: colors.disabled, width: 36 }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-        <View className="bg-sheet">
-          <View className="flex-row items-center gap-2 px-4 pb-3">
+        <View>
+          <View className="mx-1 flex-row items-center gap-2 bg-sheet px-3 pb-3">
             <Text role="heading" variant="heading" numberOfLines={1} className="flex-1 pl-[52px] text-center">
               {title}
             </Text>

@@ -53,10 +53,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       </View>
       <CardScrollView maxWidth={contentWidth}>
         <BannerPager banners={banners} />
-        <KitTile isFeatured kitType={FEATURED_KIT_TYPE} width={contentWidth} artworkHeight={isWide ? 280 : 114} />
+        <KitTile isFeatured kitType={FEATURED_KIT_TYPE} width={contentWidth} artworkHeight={isWide ? 340 : 108} />
         <View className="flex-row flex-wrap justify-between gap-y-3">
           {OTHER_KIT_TYPES.map((kitType) => (
-            <KitTile key={kitType} kitType={kitType} width={tileWidth} artworkHeight={isWide ? 220 : 88} />
+            <KitTile key={kitType} kitType={kitType} width={tileWidth} artworkHeight={isWide ? 230 : 82} />
           ))}
         </View>
         <ListCard>

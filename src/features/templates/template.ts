@@ -92,7 +92,7 @@ const directorySchema = z
     'Its folder name is not allowed.',
   );
 
-const attributeSchema = z.string().max(MAX_NAME_LENGTH).optional();
+const attributeSchema = z.string().trim().max(MAX_NAME_LENGTH).optional();
 
 export const sizeSpecSchema = z.object({
   id: z.string(),

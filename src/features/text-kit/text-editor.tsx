@@ -13,7 +13,7 @@ import { getPixelSize } from '@/features/templates/template';
 import { useServices } from '@/services/services-context';
 
 import { LinesCard } from './components/lines-card';
-import { ColorsCard, PresetsCard, ShadowCard, SizeCard } from './components/style-cards';
+import { ColorCards, PresetsCard, ShadowCard, SizeCard } from './components/style-cards';
 import { TextPreview } from './components/text-preview';
 import { createTextPlan } from './services/create-text-plan';
 import { listLines } from './services/text-lines';
@@ -46,7 +46,7 @@ export function TextEditor(): ReactElement {
           <FontPicker value={job.fontId} onChange={(fontId) => updateTextJob({ fontId })} />
         </Card>
         <SizeCard />
-        <ColorsCard />
+        <ColorCards />
         {job.shadowColor !== null && <ShadowCard />}
         <SingleTemplateCard
           kitType="text"

@@ -14,8 +14,8 @@ interface ImageShader extends Size {
 
 export type SampleImage = (pyramid: ImagePyramid, drawnSize: Size, track: Track) => ImageShader;
 
-/** Up to this drawn size, a copy of twice the size is cheap and its gain is visible. */
-const MAX_DOUBLED_SIDE_PX = 320;
+/** Up to the size of a home screen icon, a copy of twice the size is cheap and its gain is visible. */
+const MAX_DOUBLED_SIDE_PX = 180;
 
 /** Brings the image to twice `drawnSize`, from where one bilinear sample averages four pixels. */
 function sampleDoubledCopy(pyramid: ImagePyramid, drawnSize: Size, track: Track): ImageShader {

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import type { ImportRequest, SourceImporter } from '../hooks/use-source-importer';
 
 const MIN_ILLUSTRATED_HEIGHT_PT = 260;
+/** The width that the three buttons need with their icons, at the default text size. */
+const MIN_ICON_ROW_WIDTH_PT = 340;
 
 interface SourcePromptProps {
   importer: SourceImporter;
@@ -25,6 +28,8 @@ export function SourcePrompt({
   hint,
   height = Infinity,
 }: SourcePromptProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const showsIcons = useWindowLayout().contentWidth >= MIN_ICON_ROW_WIDTH_PT * fontScale;
   const buttonProps = { isCompact: true, isDisabled: importer.progressLabel !== null, className: 'shrink' };
   return (
     <EmptyState illustration={height >= MIN_ILLUSTRATED_HEIGHT_PT && illustration} title="Pick an image" message={hint}>
@@ -32,14 +37,14 @@ export function SourcePrompt({
         <Button
           {...buttonProps}
           label="Photos"
-          icon="images-outline"
+          icon={showsIcons ? 'images-outline' : undefined}
           variant="inverted"
           onPress={() => importer.importFrom('photos', request)}
         />
         <Button
           {...buttonProps}
           label="Files"
-          icon="folder-outline"
+          icon={showsIcons ? 'folder-outline' : undefined}
           variant="filled"
           onPress={() => importer.importFrom('files', request)}
         />

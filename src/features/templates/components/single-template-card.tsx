@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
 
 import type { KitType } from '../kit-type';
-import { describeSizes, getTemplateIcon } from '../services/template-labels';
+import { describeSizeCount, getTemplateIcon } from '../services/template-labels';
 import { resolveTemplates } from '../services/template-selection';
 import { useTemplates } from '../stores/template-store';
 import type { Template } from '../template';
@@ -33,7 +33,7 @@ export function SingleTemplateCard({ kitType, templateId, onChange }: SingleTemp
       <LinkRow
         icon={template ? getTemplateIcon(template) : 'add'}
         title={template?.name ?? SHEET_TITLE}
-        subtitle={template && `Template · ${describeSizes(template)}`}
+        subtitle={template && `Template · ${describeSizeCount(template)}`}
         accessibilityLabel={template ? `Template: ${template.name}` : SHEET_TITLE}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -7,11 +7,10 @@ import { Button } from '@/components/ui/button';
 import { CardLabel } from '@/components/ui/card';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
-import { formatCount, formatSize } from '@/utils/format-text';
 
 import type { KitType } from '../kit-type';
 import { PLATFORM_DETAILS } from '../platforms';
-import { describeSizeRange, getTemplateIcon } from '../services/template-labels';
+import { describeSizeCount, describeSizeRange, getTemplateIcon } from '../services/template-labels';
 import { useTemplates } from '../stores/template-store';
 import type { Template } from '../template';
 
@@ -20,14 +19,6 @@ interface TemplateSheetProps extends SheetProps {
   role: 'checkbox' | 'radio';
   selectedTemplates: Template[];
   onSelect: (template: Template) => void;
-}
-
-function getDetail({ builtIn, kitType, sizes }: Template): string {
-  const [firstSize] = sizes;
-  const isKnownByItsSize = builtIn && kitType !== 'icon' && sizes.length === 1;
-  return firstSize && isKnownByItsSize
-    ? formatSize(firstSize.widthPx, firstSize.heightPx)
-    : formatCount(sizes.length, 'size');
 }
 
 export function TemplateSheet({
@@ -60,7 +51,7 @@ export function TemplateSheet({
               icon={getTemplateIcon(template)}
               label={template.name}
               description={template.description ?? describeSizeRange(template)}
-              detail={getDetail(template)}
+              detail={describeSizeCount(template)}
               disabled={template.sizes.length === 0}
               isSelected={selectedTemplates.includes(template)}
               onSelect={() => onSelect(template)}

@@ -23,6 +23,15 @@ export function describeSizeRange(template: Template): string {
   return `${minSide === maxSide ? minSide : `${minSide} to ${maxSide}`} ${getSizeUnit(template)}`;
 }
 
+/** A device class or a text canvas is known by its one size, so that size replaces the count. */
+export function describeSizeCount({ builtIn, kitType, sizes }: Template): string {
+  const [firstSize] = sizes;
+  const isKnownByItsSize = builtIn && kitType !== 'icon' && sizes.length === 1;
+  return firstSize && isKnownByItsSize
+    ? formatSize(firstSize.widthPx, firstSize.heightPx)
+    : formatCount(sizes.length, 'size');
+}
+
 export function describeSizes(template: Template): string {
   const range = describeSizeRange(template);
   return template.sizes.length > 1 ? `${formatCount(template.sizes.length, 'size')} · ${range}` : range;

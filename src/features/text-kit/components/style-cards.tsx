@@ -80,36 +80,42 @@ export function SizeCard(): ReactElement {
   );
 }
 
-export function ColorsCard(): ReactElement {
+export function ColorCards(): ReactElement {
   const { fillColor, fillEndColor, strokeColor, shadowColor } = useTextJob();
   return (
-    <Card>
-      <SwatchPicker
-        label="Fill"
-        value={fillColor}
-        palette={FILL_PALETTE}
-        onChange={(color) => updateTextJob({ fillColor: color })}
-      />
-      <GradientPicker
-        startColor={fillColor}
-        endColor={fillEndColor}
-        palette={FILL_PALETTE}
-        onChange={(color) => updateTextJob({ fillEndColor: color })}
-      />
-      <SwatchPicker
-        label="Stroke"
-        value={strokeColor}
-        palette={STROKE_PALETTE}
-        onChange={(color) => updateTextJob({ strokeColor: color })}
-      />
-      <SwatchPicker
-        label="Shadow"
-        value={shadowColor}
-        palette={SHADOW_PALETTE}
-        onChange={(color) => updateTextJob({ shadowColor: color })}
-        onClear={() => updateTextJob({ shadowColor: null })}
-      />
-    </Card>
+    <>
+      <Card>
+        <SwatchPicker
+          label="Fill"
+          value={fillColor}
+          palette={FILL_PALETTE}
+          onChange={(color) => updateTextJob({ fillColor: color })}
+        />
+        <GradientPicker
+          startColor={fillColor}
+          endColor={fillEndColor}
+          palette={FILL_PALETTE}
+          onChange={(color) => updateTextJob({ fillEndColor: color })}
+        />
+      </Card>
+      <Card>
+        <SwatchPicker
+          label="Stroke"
+          value={strokeColor}
+          palette={STROKE_PALETTE}
+          onChange={(color) => updateTextJob({ strokeColor: color })}
+        />
+      </Card>
+      <Card>
+        <SwatchPicker
+          label="Shadow"
+          value={shadowColor}
+          palette={SHADOW_PALETTE}
+          onChange={(color) => updateTextJob({ shadowColor: color })}
+          onClear={() => updateTextJob({ shadowColor: null })}
+        />
+      </Card>
+    </>
   );
 }
 

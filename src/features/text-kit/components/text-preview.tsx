@@ -14,7 +14,7 @@ import { createLineScene, getTightSize, styleLine } from '../scenes/text-scenes'
 import { getPreviewLine } from '../services/text-lines';
 import { useLiveTextJob } from '../text-store';
 
-const PADDING_PT = 10;
+const PADDING_PT = 14;
 const PAGER_HEIGHT_PT = 30;
 
 interface LiveTextProps {
@@ -32,7 +32,7 @@ function LiveText({ text, outputSize, size }: LiveTextProps): ReactElement {
   const fileSize = job.cropToOpaque ? getTightSize(line, outputSize) : outputSize;
   const rect = centerRect(scaleSize(fileSize, outputRect.width / outputSize.width), outputRect);
   const scene = createScene(size, [
-    { type: 'shape', shape: { type: 'rect', rect }, paint: colors.pressed, strokeWidth: 1, dashLength: 4 },
+    { type: 'shape', shape: { type: 'rect', rect }, paint: colors.disabled, strokeWidth: 0.5, dashLength: 4 },
     embedScene(createLineScene(line, fileSize), rect),
   ]);
   return <SceneCanvas scene={scene} size={size} label={`Preview of ${text}`} />;
