@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import type { Size } from '../geometry';
 import { runInDisposalScope } from './disposal-scope';
 import { encodePng } from './encode-png';
-import { createData, createRasterImage, createRgbaInfo, getImageSize, rasterize, readPixels } from './raster';
+import { createData, createRasterImage, createRgbaInfo, getImageSize, isOpaque, rasterize, readPixels } from './raster';
 
 function openEncodedImage(bytes: Uint8Array): SkImage | null {
   return runInDisposalScope((track) => Skia.Image.MakeImageFromEncoded(track(createData(bytes))));
@@ -24,6 +24,11 @@ function createSrgbInfo(size: Size): ImageInfo {
   });
 }
 
+/** Skia draws an image of alphaType Opaque without blending. */
+function getRasterAlphaType(image: SkImage): AlphaType {
+  return isOpaque(image) ? AlphaType.Opaque : AlphaType.Premul;
+}
+
 /**
  * Returns a premultiplied sRGB raster image, or null if Skia cannot decode `bytes`. A raster copy is made even
  * without a color profile, because native Skia decodes lazily and would decode a large image again for each draw.
@@ -35,7 +40,7 @@ export function decodeImage(bytes: Uint8Array, hasColorProfile: boolean): SkImag
   // The decoder's own copy of the pixels is released before the raster copy is made.
   const { pixels, info } = runInDisposalScope((track) => {
     const size = getImageSize(track(image));
-    const targetInfo = hasColorProfile ? createSrgbInfo(size) : createRgbaInfo(size, AlphaType.Premul);
+    const targetInfo = hasColorProfile ? createSrgbInfo(size) : createRgbaInfo(size, getRasterAlphaType(image));
     return { pixels: readPixels(image, targetInfo), info: targetInfo };
   });
   return createRasterImage(pixels, info);

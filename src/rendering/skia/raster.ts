@@ -15,6 +15,10 @@ export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
+export function isOpaque(image: SkImage): boolean {
+  return image.getImageInfo().alphaType === AlphaType.Opaque;
+}
+
 export function createRgbaInfo({ width, height }: Size, alphaType: AlphaType): ImageInfo {
   return { width, height, alphaType, colorType: ColorType.RGBA_8888 };
 }

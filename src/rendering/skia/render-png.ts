@@ -1,6 +1,7 @@
 import { AlphaType, type SkImage } from '@shopify/react-native-skia';
+import { isEqual } from 'es-toolkit';
 
-import { getLongSide, scaleSize, type Size } from '../geometry';
+import { createRect, getLongSide, scaleSize, type Size } from '../geometry';
 import type { PngRequest } from '../image-renderer';
 import type { Scene } from '../scene';
 import { listImageDraws } from '../scene-images';
@@ -8,7 +9,7 @@ import { runInDisposalScope } from './disposal-scope';
 import { drawScene, type SceneResources } from './draw-scene';
 import { encodeOpaquePng, encodePng } from './encode-png';
 import { getOpaqueBounds } from './opaque-bounds';
-import { convertImage, createRgbaInfo, premultiplyImage, rasterize } from './raster';
+import { convertImage, createRgbaInfo, isOpaque, premultiplyImage, rasterize } from './raster';
 import { halveWithLanczos, sampleForRaster } from './sampling';
 
 /** Lanczos costs 16 samples per pixel, so it is limited to the sizes where its sharpness is visible. */
@@ -30,14 +31,28 @@ function rasterizeOutput(scene: Scene, resources: SceneResources): SkImage {
   return runInDisposalScope((track) => halveWithLanczos(track(supersampled)));
 }
 
+/** Returns the decoded image or halving that encodes to the requested PNG without drawing, or null if there is none. */
+function findIdenticalImage({ scene, hasAlpha }: PngRequest, { pyramids }: SceneResources): SkImage | null {
+  const frame = createRect(scene);
+  const topLayer = scene.layers.at(-1);
+  if (topLayer?.type !== 'image' || topLayer.colorKey || !isEqual(topLayer.rect, frame)) return null;
+
+  const level = pyramids.get(topLayer.image.path)?.getLevel(scene);
+  if (level?.width() !== frame.width || level.height() !== frame.height) return null;
+  // An opaque image hides the lower layers, but it is encoded without an alpha channel.
+  const isIdentical = isOpaque(level) ? !hasAlpha : scene.layers.length === 1;
+  return isIdentical ? level : null;
+}
+
 function cropToOpaqueBounds(image: SkImage): SkImage {
   const bounds = getOpaqueBounds(image) ?? { x: 0, y: 0, width: 1, height: 1 };
   return convertImage(image, createRgbaInfo(bounds, AlphaType.Unpremul), bounds);
 }
 
-export function renderPng({ scene, hasAlpha, cropToOpaque }: PngRequest, resources: SceneResources): Uint8Array {
+export function renderPng(request: PngRequest, resources: SceneResources): Uint8Array {
+  const { scene, hasAlpha, cropToOpaque } = request;
   return runInDisposalScope((track) => {
-    const fullImage = track(rasterizeOutput(scene, resources));
+    const fullImage = findIdenticalImage(request, resources) ?? track(rasterizeOutput(scene, resources));
     const image = cropToOpaque ? track(cropToOpaqueBounds(fullImage)) : fullImage;
     return hasAlpha ? encodePng(image) : encodeOpaquePng(image);
   });

@@ -8,7 +8,7 @@ import {
   type Rect,
   scaleSize,
 } from '@/rendering/geometry';
-import type { GroupLayer, Layer } from '@/rendering/scene';
+import type { Layer } from '@/rendering/scene';
 
 import type { IconJob, IconPosition } from '../icon-job';
 
@@ -74,7 +74,8 @@ export function applyPosition(
   { scale, offsetX, offsetY, rotationDeg }: IconPosition,
   frame: Rect,
   layer: Layer,
-): GroupLayer {
+): Layer {
+  if (scale === 1 && offsetX === 0 && offsetY === 0 && rotationDeg === 0) return layer;
   const translation = { x: offsetX * frame.width, y: offsetY * frame.height };
   return { type: 'group', layers: [layer], transform: { origin: getCenter(frame), translation, scale, rotationDeg } };
 }
