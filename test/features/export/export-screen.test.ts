@@ -139,6 +139,15 @@ describe('Export all', () => {
     await press('Export all');
   }
 
+  async function addSampleSetsAndOpenExportAll() {
+    await press('Back');
+    await press('Image Assets');
+    await press('Try a sample');
+    await waitForImport();
+    await press('Back');
+    await press('Export all');
+  }
+
   it('is not offered while only one kit has input', async () => {
     await press('Back');
 
@@ -165,16 +174,19 @@ describe('Export all', () => {
   });
 
   it('starts with sample art switched off', async () => {
-    await press('Back');
-    await press('Image Assets');
-    await press('Try a sample');
-    await waitForImport();
-    await press('Back');
-
-    await press('Export all');
+    await addSampleSetsAndOpenExportAll();
 
     expect(getControl('Icon', 'switch')).toBeChecked();
     expect(getControl('Image Assets', 'switch')).not.toBeChecked();
+  });
+
+  it('says once to unzip when two kits go to Xcode', async () => {
+    await addSampleSetsAndOpenExportAll();
+    await press('Image Assets', 'switch');
+
+    await press(/^Export \d+ files$/);
+
+    expect(await screen.findAllByText('Send the zip to your Mac and unzip it.')).toHaveLength(1);
   });
 
   it('says why a blocked kit is left out', async () => {
