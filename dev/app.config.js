@@ -5,5 +5,5 @@ module.exports = {
   version,
   slug: 'diecut-preview',
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/app/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/app/icon.png') },
 };
