@@ -33,6 +33,7 @@ function rasterizeOutput(scene: Scene, resources: SceneResources): SkImage {
 
 /** Returns the decoded image or halving that encodes to the requested PNG without drawing, or null if there is none. */
 function findIdenticalImage({ scene, hasAlpha }: PngRequest, { pyramids }: SceneResources): SkImage | null {
+  if (isSmallReduction(scene)) return null;
   const frame = createRect(scene);
   const topLayer = scene.layers.at(-1);
   if (topLayer?.type !== 'image' || topLayer.colorKey || !isEqual(topLayer.rect, frame)) return null;
