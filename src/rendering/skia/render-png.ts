@@ -5,7 +5,7 @@ import { createRect, getLongSide, scaleSize, type Size } from '../geometry';
 import type { PngRequest } from '../image-renderer';
 import type { Scene } from '../scene';
 import { listImageDraws } from '../scene-images';
-import { runInDisposalScope } from './disposal-scope';
+import { runInDisposalScope, type Track } from './disposal-scope';
 import { drawScene, type SceneResources } from './draw-scene';
 import { encodeOpaquePng, encodePng } from './encode-png';
 import { getOpaqueBounds } from './opaque-bounds';
@@ -25,15 +25,8 @@ function isSmallReduction(scene: Scene): boolean {
   return draws.length > 0 && draws.every((draw) => draw.scale <= 0.25);
 }
 
-function rasterizeOutput(scene: Scene, resources: SceneResources): SkImage {
-  if (!isSmallReduction(scene)) return rasterizeScene(scene, scene, resources);
-  const supersampled = premultiplyImage(rasterizeScene(scene, scaleSize(scene, 2), resources));
-  return runInDisposalScope((track) => halveWithLanczos(track(supersampled)));
-}
-
 /** Returns the decoded image or halving that encodes to the requested PNG without drawing, or null if there is none. */
 function findIdenticalImage({ scene, hasAlpha }: PngRequest, { pyramids }: SceneResources): SkImage | null {
-  if (isSmallReduction(scene)) return null;
   const frame = createRect(scene);
   const topLayer = scene.layers.at(-1);
   if (topLayer?.type !== 'image' || topLayer.colorKey || !isEqual(topLayer.rect, frame)) return null;
@@ -45,15 +38,25 @@ function findIdenticalImage({ scene, hasAlpha }: PngRequest, { pyramids }: Scene
   return isIdentical ? level : null;
 }
 
+function rasterizeOutput(request: PngRequest, resources: SceneResources, track: Track): SkImage {
+  const { scene } = request;
+  if (isSmallReduction(scene)) {
+    const supersampled = track(premultiplyImage(rasterizeScene(scene, scaleSize(scene, 2), resources)));
+    return track(halveWithLanczos(supersampled));
+  }
+  // An identical image belongs to its pyramid, so it is not tracked.
+  return findIdenticalImage(request, resources) ?? track(rasterizeScene(scene, scene, resources));
+}
+
 function cropToOpaqueBounds(image: SkImage): SkImage {
   const bounds = getOpaqueBounds(image) ?? { x: 0, y: 0, width: 1, height: 1 };
   return convertImage(image, createRgbaInfo(bounds, AlphaType.Unpremul), bounds);
 }
 
 export function renderPng(request: PngRequest, resources: SceneResources): Uint8Array {
-  const { scene, hasAlpha, cropToOpaque } = request;
+  const { hasAlpha, cropToOpaque } = request;
   return runInDisposalScope((track) => {
-    const fullImage = findIdenticalImage(request, resources) ?? track(rasterizeOutput(scene, resources));
+    const fullImage = rasterizeOutput(request, resources, track);
     const image = cropToOpaque ? track(cropToOpaqueBounds(fullImage)) : fullImage;
     return hasAlpha ? encodePng(image) : encodeOpaquePng(image);
   });

@@ -17,7 +17,7 @@ export type SampleImage = (pyramid: ImagePyramid, drawnSize: Size, track: Track)
 /** Up to the size of a home screen icon, a copy of twice the size is cheap and its gain is visible. */
 const MAX_DOUBLED_SIDE_PX = 180;
 
-/** Screenshots and launch images start at this size. */
+/** Most screenshots and launch images have a long side of at least this size. */
 const MIN_SCREEN_SIDE_PX = 2048;
 
 /**
